@@ -1,0 +1,77 @@
+"""Changes to a panel. Each one locks the panel's row, which also serializes its alerts."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import select, update
+from sqlalchemy.orm import selectinload
+
+from duskpanel_hub.alerts.models import Alert, AlertKind
+from duskpanel_hub.alerts.service import update_alerts
+from duskpanel_hub.backups.models import Backup
+from duskpanel_hub.clock import get_current_time
+from duskpanel_hub.errors import ApiError, ErrorCode
+from duskpanel_hub.extensions import db, socketio
+from duskpanel_hub.panels.models import Panel
+from duskpanel_hub.panels.schemas import PanelIdentitySchema, PanelSchema
+from duskpanel_hub.realtime import PANEL_NAMESPACE, publish_on_commit
+
+panel_schema = PanelSchema()
+identity_schema = PanelIdentitySchema()
+
+
+def lock_panel_by_token(token_id: UUID) -> Panel:
+    panel = db.session.scalar(select(Panel).filter_by(token_id=token_id).with_for_update())
+    if panel is None:
+        raise ApiError(ErrorCode.INVALID_TOKEN)
+    return panel
+
+
+def publish_panel(panel: Panel) -> None:
+    publish_on_commit(panel.user_id, "panel_updated", panel_schema.dump(panel))
+
+
+def update_settings(panel: Panel, name: str | None, alerts_enabled: bool | None) -> None:
+    if name is not None:
+        panel.name = name
+        db.session.execute(update(Backup).filter_by(panel_id=panel.id).values(panel_name=name))
+    if alerts_enabled is not None:
+        panel.alerts_enabled = alerts_enabled
+        update_alerts(panel)
+    publish_panel(panel)
+    db.session.commit()
+    if name is not None and panel.is_online:
+        identity = identity_schema.dump(panel)
+        socketio.emit("panel_renamed", identity, namespace=PANEL_NAMESPACE, to=panel.socket_id)
+
+
+def apply_status(panel: Panel, status: dict[str, Any]) -> None:
+    """Replace the status in the caller's transaction."""
+    panel.status = status
+    panel.last_seen_at = get_current_time()
+    if status["page_error"] is None:
+        panel.page_failing_since = None
+    elif panel.page_failing_since is None:
+        panel.page_failing_since = panel.last_seen_at
+    update_alerts(panel)
+    publish_panel(panel)
+
+
+def start_due_alerts() -> None:
+    """Start the alerts that become due through elapsed time, without an event from the panel."""
+    is_offline = Panel.socket_id.is_(None)
+    is_page_failing = ~is_offline & Panel.page_failing_since.is_not(None)
+    candidates = db.session.scalars(
+        select(Panel)
+        .where(
+            Panel.alerts_enabled,
+            (is_offline & ~Panel.open_alerts.any(Alert.kind == AlertKind.OFFLINE))
+            | (is_page_failing & ~Panel.open_alerts.any(Alert.kind == AlertKind.PAGE_FAILING)),
+        )
+        .options(selectinload(Panel.open_alerts))
+        .with_for_update(skip_locked=True)
+    ).all()
+    for panel in candidates:
+        if update_alerts(panel):
+            publish_panel(panel)
+    db.session.commit()
