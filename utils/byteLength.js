@@ -1,0 +1,3 @@
+export function getByteLength(text) {
+    return new TextEncoder().encode(text).length;
+}
