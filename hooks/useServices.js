@@ -1,0 +1,7 @@
+import { use } from 'react';
+
+import { ServicesContext } from '../services/ServicesProvider';
+
+export default function useServices() {
+    return use(ServicesContext);
+}
