@@ -1,0 +1,4 @@
+import Screen from '../components/Screen';
+export default function HomeRoute() {
+    return <Screen kind="bare" />;
+}

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+
+import useServices from '../hooks/useServices';
+import Button from './Button';
+import Confirmation from './Confirmation';
+import Screen from './Screen';
+import Sheet from './Sheet';
+import StatusMessage from './StatusMessage';
+
+const EXPLANATIONS = {
+    unreadable: {
+        icon: 'hard-drive',
+        title: 'Your saved setup can’t be read',
+        message: 'Nothing has been changed or deleted. Try again, or start over with a new setup.',
+    },
+    newerVersion: {
+        icon: 'download',
+        title: 'Your setup needs a newer Duskpanel',
+        message: 'It was saved by a later version. Update the app and everything will be there.',
+    },
+};
+
+export default function UnreadableConfigScreen({ status }) {
+    const { configStore } = useServices();
+    const [isConfirming, setIsConfirming] = useState(false);
+    const closeSheet = () => setIsConfirming(false);
+
+    function resetConfig() {
+        closeSheet();
+        configStore.resetConfig();
+    }
+
+    return (
+        <Screen kind="bare">
+            <StatusMessage tone="warning" {...EXPLANATIONS[status]}>
+                {status === 'unreadable' && (
+                    <Button label="Try again" icon="rotate-cw" onPress={configStore.loadConfig} />
+                )}
+                <Button
+                    label="Start over"
+                    variant="secondary"
+                    onPress={() => setIsConfirming(true)}
+                />
+            </StatusMessage>
+            {isConfirming && (
+                <Sheet title="Start over?" onClose={closeSheet}>
+                    <Confirmation
+                        message="You’ll set up your dashboards again. A copy of the old data stays on this device."
+                        confirmLabel="Start with a new setup"
+                        onConfirm={resetConfig}
+                        onCancel={closeSheet}
+                    />
+                </Sheet>
+            )}
+        </Screen>
+    );
+}

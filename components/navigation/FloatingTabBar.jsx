@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, shadows, sizes, spacing } from '../../constants/theme';
+import Icon from '../Icon';
+import IconButton from '../IconButton';
+import Touchable from '../Touchable';
+
+function renderTab({ label, icon, isSelected, onPress }) {
+    return (
+        <Touchable
+            key={label}
+            role="tab"
+            label={label}
+            aria-selected={isSelected}
+            onPress={onPress}
+            style={[styles.tab, isSelected && styles.selectedTab]}
+        >
+            <Icon name={icon} size={22} color={isSelected ? colors.accentText : undefined} />
+        </Touchable>
+    );
+}
+
+export default function FloatingTabBar({ tabs, onShowPanel }) {
+    const insets = useSafeAreaInsets();
+    const middleIndex = tabs.length / 2;
+    return (
+        <View role="tablist" style={[styles.bar, { bottom: insets.bottom + spacing.lg }]}>
+            {tabs.slice(0, middleIndex).map(renderTab)}
+            <IconButton
+                icon="maximize"
+                label="Show panel"
+                gradient="brand"
+                size={sizes.tabBar + spacing.xs}
+                onPress={onShowPanel}
+                style={styles.panelButton}
+            />
+            {tabs.slice(middleIndex).map(renderTab)}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: {
+        position: 'absolute',
+        left: spacing.xl,
+        right: spacing.xl,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        height: sizes.tabBar,
+        paddingHorizontal: spacing.sm,
+        borderRadius: radii.pill,
+        borderWidth: 1,
+        borderColor: colors.border,
+        backgroundColor: colors.raisedSurface,
+        boxShadow: shadows.floating,
+    },
+    tab: {
+        alignItems: 'center',
+        justifyContent: 'center',
+        width: 48,
+        height: 48,
+        borderRadius: radii.pill,
+    },
+    selectedTab: { backgroundColor: colors.accentFill },
+    panelButton: { boxShadow: shadows.glow },
+});
