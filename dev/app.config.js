@@ -1,0 +1,9 @@
+const { expo } = require('../app.json');
+
+module.exports = {
+    ...expo,
+    platforms: [...expo.platforms, 'web'],
+    icon: '../assets/icon.png',
+    android: { package: expo.android.package },
+    plugins: [],
+};
