@@ -4,9 +4,9 @@ const CALL_DURATION_MS = 300;
 const PRODUCT = { displayPrice: '$1.99', periodUnit: 'month', periodCount: 1 };
 
 /** An app store that keeps `pro` in memory. */
-export function createFakeBilling({ pro = false } = {}) {
-    const entitlement = createSignal({ pro, expiresAt: null });
-    let failure = null;
+export function createFakeBilling({ pro = false, expiresAt = null, initialFailure = null } = {}) {
+    const entitlement = createSignal({ pro, expiresAt });
+    let failure = initialFailure;
 
     async function simulateCall() {
         await new Promise((resolve) => {
@@ -46,7 +46,8 @@ export function createFakeBilling({ pro = false } = {}) {
         onChange: entitlement.onChange,
 
         getListenerCount: entitlement.getListenerCount,
-        setPro: (nextPro, expiresAt = null) => entitlement.setValue({ pro: nextPro, expiresAt }),
+        setPro: (nextPro, nextExpiresAt = null) =>
+            entitlement.setValue({ pro: nextPro, expiresAt: nextExpiresAt }),
         /** @param {'cancelled' | 'offline' | 'refused' | 'pending' | 'unresponsive' | null} code */
         setFailure(code) {
             failure = code;
