@@ -1,0 +1,7 @@
+import { use } from 'react';
+
+import { CredentialStoreContext } from '../components/HomeServerProvider';
+
+export default function useCredentialStore() {
+    return use(CredentialStoreContext);
+}
