@@ -6,6 +6,8 @@ import { FIELD_LABELS } from './exportFileLabels';
 
 export const FILE_ERRORS = {
     empty: 'The file is empty. Export the setup again.',
+    unreadable:
+        'The file couldn’t be opened as text. If it’s in a cloud drive, download it to this device first.',
     tooLarge: `The file is larger than ${MAX_EXPORT_FILE_BYTES / 1000} kB, the limit for a Duskpanel setup.`,
     notJson: 'The file isn’t a Duskpanel setup, or it wasn’t saved as plain UTF-8 text.',
     foreignFormat: 'The file isn’t a Duskpanel setup. Choose one made with Export in Settings.',
