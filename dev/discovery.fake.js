@@ -1,5 +1,7 @@
-/** Reports a fixed list of mDNS services, and sends nothing to the network. */
-export function createFakeDiscovery({ access = 'granted', services = [] } = {}) {
+import homeServerService from './homeServerService.json';
+
+/** Reports a fixed list of mDNS services, by default the fake home server, and sends no packet. */
+export function createFakeDiscovery({ access = 'granted', services = [homeServerService] } = {}) {
     const state = { access, services };
     return {
         checkAccess: async () => state.access,

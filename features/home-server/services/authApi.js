@@ -71,7 +71,7 @@ async function requestTokens({ serverUrl, clientId }, grant, responseSchema) {
 }
 
 /** Resolves the origin at which Home Assistant answers, which a redirect can change. */
-export async function checkServer(serverUrl) {
+async function checkServer(serverUrl) {
     // An unauthenticated request to /api/ would count as a failed login.
     const response = await sendRequest(`${serverUrl}/auth/providers`);
     if (parseJson(response.text, providersSchema)) return getUrlOrigin(response.url);

@@ -1,3 +1,4 @@
+import { upsertDashboard } from '../../../utils/configUpdates';
 import { getUrlOrigin } from '../../../utils/httpUrl';
 
 /**
@@ -18,20 +19,24 @@ export function getLinkedServerUrls(dashboards) {
     return [...new Set(dashboards.map(getLinkedServerUrl).filter(Boolean))];
 }
 
+/** Returns `dashboard` and the others of its origin that have a `credentialRef`. */
+export function getDashboardsToLink(dashboards, dashboard) {
+    return dashboards
+        .filter(({ url }) => getUrlOrigin(url) === getUrlOrigin(dashboard.url))
+        .filter(({ id, credentialRef }) => id === dashboard.id || credentialRef);
+}
+
 /**
- * Links the dashboard `dashboardId` to the credential of `serverUrl`, along with every dashboard of
- * the same origin that has a `credentialRef`. If that origin redirected to `serverUrl`, they move.
+ * Links the dashboards that a sign-in for `dashboard` covers to the credential of `serverUrl`. If
+ * their origin redirected to `serverUrl`, their addresses move there too.
  */
-export function linkDashboards(config, dashboardId, serverUrl) {
-    const origin = getUrlOrigin(config.dashboards.find(({ id }) => id === dashboardId).url);
-    const dashboards = config.dashboards.map((dashboard) => {
-        const usesSignIn = dashboard.id === dashboardId || Boolean(dashboard.credentialRef);
-        if (!usesSignIn || getUrlOrigin(dashboard.url) !== origin) return dashboard;
-        return {
-            ...dashboard,
-            url: serverUrl + dashboard.url.slice(origin.length),
+export function linkDashboards(config, dashboard, serverUrl) {
+    const linkedDashboards = getDashboardsToLink(config.dashboards, dashboard).map(
+        ({ id, url }) => ({
+            id,
+            url: serverUrl + url.slice(getUrlOrigin(url).length),
             credentialRef: getCredentialRef(serverUrl),
-        };
-    });
-    return { ...config, dashboards };
+        }),
+    );
+    return linkedDashboards.reduce(upsertDashboard, config);
 }
