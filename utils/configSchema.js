@@ -8,12 +8,18 @@ import { parseHttpUrl } from './httpUrl';
 
 export const SCHEMA_VERSION = 1;
 
+// JSON writes each of these as six bytes, which could take an export past the import limit.
+const CONTROL_CHARACTER_PATTERN = /[\0-\x08\x0b\x0e-\x1f]/;
+
 const createIntegerSchema = ({ min, max }) => z.int().min(min).max(max);
 const createFractionSchema = ({ min, max }) => z.number().min(min).max(max);
 const areUnique = (values) => new Set(values).size === values.length;
 
 // Ids and references become part of keychain keys, which allow only these characters.
-const identifierSchema = z.string().regex(/^[\w.-]+$/, 'Use only letters, digits, . _ and -.');
+const identifierSchema = z
+    .string()
+    .max(512)
+    .regex(/^[\w.-]+$/, 'Use only letters, digits, . _ and -.');
 const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Use a time such as 22:00.');
 
 /** Validates an address as typed, and outputs `{ url, basicAuth }`. */
@@ -42,6 +48,10 @@ export const dashboardSchema = z.object({
         .refine(
             (script) => getByteLength(script) <= limits.MAX_SCRIPT_BYTES,
             `Shorten the script to ${limits.MAX_SCRIPT_BYTES / 1000} kB or less.`,
+        )
+        .refine(
+            (script) => !CONTROL_CHARACTER_PATTERN.test(script),
+            'Remove the invisible control characters from the script.',
         )
         .nullable()
         .default(null),

@@ -1,6 +1,7 @@
 import punycode from 'punycode/punycode.js';
 
 import { MAX_URL_LENGTH } from '../constants/limits';
+import { getByteLength } from './byteLength';
 import { isLocalNetworkHost } from './localNetwork';
 
 const URL_PATTERN =
@@ -101,8 +102,8 @@ export function parseHttpUrl(urlText) {
     const scheme = typedScheme ?? (isLocalNetworkHost(hostname) ? 'http' : 'https');
     const { origin } = new URL(`${scheme}://${hostname}${portSuffix}`);
     const separator = resource.startsWith('/') ? '' : '/';
-    const url = origin + separator + resource.replace(/[\r\n\t]/g, '').replace(/\s/g, encodeURI);
-    if (url.length > MAX_URL_LENGTH) return { error: ERRORS.tooLong };
+    const url = origin + separator + resource.replace(/[\0-\x1f]/g, '').replace(/\s/g, encodeURI);
+    if (getByteLength(url) > MAX_URL_LENGTH) return { error: ERRORS.tooLong };
     return { url, basicAuth: parseBasicAuth(userInfo) };
 }
 
