@@ -67,6 +67,11 @@ module.exports = defineConfig([
             ],
         },
     },
+    // Only the entry points import this adapter, and it draws inside the UI kit's Sheet.
+    {
+        files: ['services/native/NativeTimePicker.ios.jsx'],
+        rules: { 'import/no-restricted-paths': 'off' },
+    },
     {
         files: ['*.config.js', 'dev/**', 'plugins/**', 'test/**', ...JEST_FILES],
         languageOptions: { ecmaVersion: 'latest', globals: globals.node },

@@ -5,6 +5,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { STACK_SCREEN_OPTIONS } from '../components/navigation/stackOptions';
 import StartupGate from '../components/StartupGate';
 import ToastHost from '../components/ToastHost';
+import HomeServerProvider from '../features/home-server/components/HomeServerProvider';
+import KioskProvider from '../features/kiosk/components/KioskProvider';
+import CameraProvider from '../features/proximity/components/CameraProvider';
+import SubscriptionProvider from '../features/subscription/components/SubscriptionProvider';
+
+export { default as ErrorBoundary } from '../features/kiosk/components/ErrorRecoveryScreen';
 
 // A deep link opens on top of the Kiosk, so closing it always leads back there.
 export const unstable_settings = { anchor: 'index' };
@@ -14,7 +20,22 @@ export default function RootLayout() {
         <GestureHandlerRootView>
             <StatusBar style="light" />
             <StartupGate>
-                <Stack screenOptions={{ ...STACK_SCREEN_OPTIONS, animation: 'fade' }} />
+                <SubscriptionProvider>
+                    <CameraProvider>
+                        <HomeServerProvider>
+                            <KioskProvider>
+                                <Stack
+                                    screenOptions={{ ...STACK_SCREEN_OPTIONS, animation: 'fade' }}
+                                >
+                                    <Stack.Screen
+                                        name="index"
+                                        options={{ autoHideHomeIndicator: true }}
+                                    />
+                                </Stack>
+                            </KioskProvider>
+                        </HomeServerProvider>
+                    </CameraProvider>
+                </SubscriptionProvider>
             </StartupGate>
             <ToastHost />
         </GestureHandlerRootView>

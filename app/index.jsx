@@ -1,4 +1,7 @@
-import Screen from '../components/Screen';
-export default function HomeRoute() {
-    return <Screen kind="bare" />;
+import OnboardingScreen from '../features/dashboards/components/OnboardingScreen';
+import KioskScreen from '../features/kiosk/components/KioskScreen';
+import useConfig from '../hooks/useConfig';
+
+export default function RootRoute() {
+    return useConfig().dashboards.length > 0 ? <KioskScreen /> : <OnboardingScreen />;
 }

@@ -48,9 +48,12 @@ export function buildCycle(dashboards, durationsSec = [], fields = {}) {
 }
 
 /** Returns the storage items of an installation with `config`, whose omitted fields are defaults. */
-export function buildStorageItems({ config, hasSeenGestureHint = true }) {
+export function buildStorageItems({ config, isPro = false, hasSeenGestureHint = true }) {
     return {
         ...(config && { 'duskpanel.config': JSON.stringify({ schemaVersion: 1, ...config }) }),
+        ...(isPro && {
+            'duskpanel.entitlement': JSON.stringify({ pro: true, checkedAt: 0, expiresAt: null }),
+        }),
         ...(hasSeenGestureHint && { 'duskpanel.hasSeenGestureHint': 'true' }),
     };
 }

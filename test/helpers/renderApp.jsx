@@ -43,7 +43,7 @@ export async function renderApp({
     startupMs = STARTUP_MS,
     ...storedState
 } = {}) {
-    for (const [key, value] of Object.entries(buildStorageItems(storedState))) {
+    for (const [key, value] of Object.entries(buildStorageItems({ isPro, ...storedState }))) {
         services.storage.items.set(key, value);
     }
 

@@ -44,7 +44,10 @@ export const test = baseTest.extend({
         await provide(async (options = {}) => {
             const { page = defaultPage, route = '/', isPro = false, fakes, ...stored } = options;
             await page.addInitScript(seedPreview, {
-                storageItems: { ...buildStorageItems(stored), ...stored.storageItems },
+                storageItems: {
+                    ...buildStorageItems({ isPro, ...stored }),
+                    ...stored.storageItems,
+                },
                 fakeOptions: { billing: { pro: isPro }, ...fakes },
             });
             await page.goto(previewUrl + route);
