@@ -1,0 +1,13 @@
+import { useObjectOutput } from 'react-native-vision-camera';
+
+const OBJECT_TYPES = ['face'];
+
+/** Returns a camera output that calls `onFace`. The system detects faces; no pixels reach the app. */
+export default function useFaceOutput({ minFaceSize, onFace }) {
+    return useObjectOutput({
+        types: OBJECT_TYPES,
+        onObjectsScanned(faces) {
+            if (faces.some((face) => face.boundingBox.width >= minFaceSize)) onFace();
+        },
+    });
+}
