@@ -32,5 +32,5 @@ const styles = StyleSheet.create({
     note: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.xs },
     centered: { justifyContent: 'center' },
     icon: { height: typography.secondary.lineHeight, justifyContent: 'center' },
-    text: { flexShrink: 1 },
+    text: { flexShrink: 1, minWidth: 0 },
 });
