@@ -40,12 +40,15 @@ export async function renderApp({
     route = '/',
     isPro = false,
     services = createTestServices({ isPro }),
+    respond,
     startupMs = STARTUP_MS,
     ...storedState
 } = {}) {
     for (const [key, value] of Object.entries(buildStorageItems({ isPro, ...storedState }))) {
         services.storage.items.set(key, value);
     }
+
+    if (respond) services.webViews.setResponder(respond);
 
     let commitCount = 0;
     const countCommit = () => (commitCount += 1);
@@ -64,6 +67,10 @@ export async function renderApp({
         services,
         getCommitCount: () => commitCount,
         getPathname: () => router.getPathname(),
+        readLogMessages: () =>
+            JSON.parse(services.storage.items.get('duskpanel.debugLog') ?? '[]').map(
+                (entry) => entry.message,
+            ),
         readStoredConfig: () =>
             parseStoredConfig(services.storage.items.get(CONFIG_STORAGE_KEY)).config,
         unmount: () => router.unmount(),

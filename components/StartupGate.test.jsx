@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+
+import { CONFIG_STORAGE_KEY } from '../services/configStore';
+import { ENERGY } from '../test/helpers/configFixtures';
+import { getVisibleDashboardUrl, renderKiosk } from '../test/helpers/kioskDriver';
+import { advanceTime, createTestServices, pressButton, renderApp } from '../test/helpers/renderApp';
+
+const TRUNCATED_VALUE = '{"schemaVersion":1,"dashboards":[{"na';
+
+function renderWithStoredText(storedText) {
+    const services = createTestServices();
+    services.storage.items.set(CONFIG_STORAGE_KEY, storedText);
+    return renderApp({ services });
+}
+
+async function startOver() {
+    await pressButton('Start over');
+    await pressButton('Start with a new setup');
+}
+
+test.each([
+    [TRUNCATED_VALUE, 'Your saved setup can’t be read'],
+    ['{"schemaVersion":2}', 'Your setup needs a newer Duskpanel'],
+])('the stored value %s is explained and left alone', async (storedText, heading) => {
+    const { storage } = await renderWithStoredText(storedText);
+
+    expect(screen.getByRole('heading', { name: heading })).toBeVisible();
+    expect(storage.items.get(CONFIG_STORAGE_KEY)).toBe(storedText);
+});
+
+test('"Start over" copies the raw value to another key', async () => {
+    const { storage, readStoredConfig } = await renderWithStoredText(TRUNCATED_VALUE);
+
+    await startOver();
+
+    expect(readStoredConfig().dashboards).toEqual([]);
+    expect([...storage.items.values()]).toContain(TRUNCATED_VALUE);
+});
+
+test('"Start over" overwrites nothing when the copy fails', async () => {
+    const { storage } = await renderWithStoredText(TRUNCATED_VALUE);
+    jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+
+    await startOver();
+
+    expect(storage.items.get(CONFIG_STORAGE_KEY)).toBe(TRUNCATED_VALUE);
+});
+
+test('"Try again" opens the Kiosk after a temporary read failure', async () => {
+    const services = createTestServices();
+    const getItem = jest
+        .spyOn(services.storage, 'getItem')
+        .mockRejectedValue(new Error('SQLITE_BUSY'));
+    await renderKiosk({ services });
+    getItem.mockRestore();
+
+    await pressButton('Try again');
+    await advanceTime(500);
+
+    expect(getVisibleDashboardUrl()).toBe(ENERGY.url);
+});
