@@ -1,6 +1,6 @@
 // Leaves two frames of the 150 ms in which a touch must clear the overlay.
 export const WAKE_FADE_MS = 100;
-export const CROSS_FADE_MS = 400;
+export const CROSS_FADE_MS = 300;
 
 export const THREE_FINGER_HOLD_MS = 2000;
 export const CORNER_HOLD_MS = 3000;
