@@ -32,3 +32,5 @@ export async function renderAppWithPin({
     await firstLaunch.unmount();
     return { ...(await renderApp({ route, services })), recoveryCode };
 }
+
+export const triggerLockout = () => enterPin(WRONG_PIN.repeat(5));

@@ -12,14 +12,15 @@ import RecoveryCodeForm from './RecoveryCodeForm';
 export default function ForgottenPinSheet({ onClose }) {
     const { deviceAuthentication, toasts } = useServices();
     const pinStore = usePinStore();
-    const [hasPasscode, setHasPasscode] = useState(null);
+    const [canUsePasscode, setCanUsePasscode] = useState(null);
     const [isPasscodeRejected, setIsPasscodeRejected] = useState(false);
 
     useEffect(() => {
-        deviceAuthentication.getHasPasscode().then(setHasPasscode, () => setHasPasscode(false));
-    }, [deviceAuthentication]);
+        pinStore.getIsPasscodeTrusted().then(setCanUsePasscode);
+    }, [pinStore]);
 
     async function removePin() {
+        onClose();
         if (await pinStore.removePin()) toasts.showToast('PIN removed. Set a new one in Settings.');
     }
 
@@ -31,15 +32,15 @@ export default function ForgottenPinSheet({ onClose }) {
         if (isOwner) await removePin();
     }
 
-    if (hasPasscode === null) return null;
+    if (canUsePasscode === null) return null;
     return (
         <Sheet title="Forgot your PIN?" onClose={onClose}>
             <AppText variant="paragraph">
-                {hasPasscode
+                {canUsePasscode
                     ? 'Remove it with this device’s passcode or your recovery code. Your setup stays as it is.'
                     : 'Remove it with the recovery code you saved when you set it. Your setup stays as it is.'}
             </AppText>
-            {hasPasscode && (
+            {canUsePasscode && (
                 <Button label="Use device passcode" icon="unlock" onPress={authenticateOwner} />
             )}
             {isPasscodeRejected && (
@@ -49,7 +50,7 @@ export default function ForgottenPinSheet({ onClose }) {
                 />
             )}
             <RecoveryCodeForm
-                buttonVariant={hasPasscode ? 'secondary' : 'primary'}
+                buttonVariant={canUsePasscode ? 'secondary' : 'primary'}
                 onVerified={removePin}
             />
         </Sheet>

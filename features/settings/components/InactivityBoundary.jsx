@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import useAppNavigation from '../../../hooks/useAppNavigation';
 import useServices from '../../../hooks/useServices';
 
-export const INACTIVITY_TIMEOUT_MS = 2 * 60_000;
+const INACTIVITY_TIMEOUT_MS = 2 * 60_000;
 
 /** Returns to the Kiosk when nobody uses `children`. Activity causes no render. */
 export default function InactivityBoundary({ children }) {

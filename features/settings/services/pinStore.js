@@ -7,12 +7,12 @@ import { normalizeRecoveryCode } from '../utils/recoveryCode';
 
 const KEYCHAIN_KEY = 'settingsPin';
 const LOG_SOURCE = 'Settings PIN';
-const NO_FAILURES = { failureCount: 0, lockoutEndsAt: 0 };
 
 const recordSchema = z.object({
     salt: z.string(),
     pinHash: z.string(),
     recoveryCodeHash: z.string(),
+    hadDevicePasscode: z.boolean(),
     failureCount: z.int(),
     lockoutEndsAt: z.number(),
 });
@@ -31,9 +31,10 @@ function clampLockout(record) {
  * A zustand store of `{ status, record }` for one visit to the setup screens. `status` is loading,
  * unreadable, locked or unlocked, and `record` is null when no PIN is set.
  */
-export function createPinStore({ keychain, debugLog, toasts }) {
+export function createPinStore({ debugLog, deviceAuthentication, keychain, toasts }) {
     const store = createStore(() => ({ status: 'loading', record: null }));
     const logError = (error) => debugLog.logError(LOG_SOURCE, error);
+    const getHasPasscode = () => deviceAuthentication.getHasPasscode().catch(() => false);
 
     async function loadPin() {
         store.setState({ status: 'loading' });
@@ -85,9 +86,19 @@ export function createPinStore({ keychain, debugLog, toasts }) {
 
     async function savePin(pin, recoveryCode) {
         const salt = randomUUID();
-        const pinHash = await hashSecret(salt, pin);
-        const recoveryCodeHash = await hashRecoveryCode(salt, recoveryCode);
-        return replaceRecord({ salt, pinHash, recoveryCodeHash, ...NO_FAILURES });
+        return replaceRecord({
+            salt,
+            pinHash: await hashSecret(salt, pin),
+            recoveryCodeHash: await hashRecoveryCode(salt, recoveryCode),
+            hadDevicePasscode: await getHasPasscode(),
+            failureCount: 0,
+            lockoutEndsAt: 0,
+        });
+    }
+
+    // Any guest can give an unprotected device a passcode, so one added later proves nothing.
+    async function getIsPasscodeTrusted() {
+        return store.getState().record.hadDevicePasscode && (await getHasPasscode());
     }
 
     // A code has 60 random bits, so wrong guesses need no lockout.
@@ -102,6 +113,7 @@ export function createPinStore({ keychain, debugLog, toasts }) {
         submitPin,
         savePin,
         removePin: () => replaceRecord(null),
+        getIsPasscodeTrusted,
         verifyRecoveryCode,
     };
 }
