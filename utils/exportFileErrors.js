@@ -1,4 +1,4 @@
-import { parseExpressionAt } from 'acorn';
+import { parseExpressionAt, tokTypes } from 'acorn';
 
 import { MAX_EXPORT_FILE_BYTES } from '../constants/limits';
 import { dashboardSchema } from './configSchema';
@@ -62,14 +62,18 @@ export function describeFieldIssue({ path, message }, content) {
         : `Check “${FIELD_LABELS[key]}” (${key}) in ${location}. ${message}`;
 }
 
-// Hermes reports no position for a JSON error. An ES3 literal has nearly the same grammar.
+// Hermes reports no position for a JSON error. An ES3 literal has nearly the same grammar, except
+// that it allows comments and unquoted words.
 function findSyntaxErrorLine(fileText) {
+    const comments = [];
+    const tokens = [];
     try {
-        parseExpressionAt(fileText, 0, { ecmaVersion: 3 });
-        return null;
+        const options = { ecmaVersion: 3, locations: true, onComment: comments, onToken: tokens };
+        parseExpressionAt(fileText, 0, options);
     } catch (error) {
         return error.loc?.line;
     }
+    return (comments[0] ?? tokens.find(({ type }) => type === tokTypes.name))?.loc.start.line;
 }
 
 export function describeSyntaxError(fileText) {
