@@ -62,6 +62,7 @@ function createHomeServer({ tokenLifetimeSec = 1800, renderPage = () => null } =
         ...webSocketApi,
         requests,
         getRefreshTokens: authProvider.getRefreshTokens,
+        isExpired: authProvider.isExpired,
         issueTokenPair: authProvider.issueTokenPair,
 
         /** Returns `{ status, text }`. */

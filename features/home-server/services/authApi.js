@@ -23,7 +23,9 @@ async function sendRequest(url, options) {
         const response = await fetch(url, { ...options, signal: controller.signal });
         return { status: response.status, url: response.url, text: await response.text() };
     } catch (error) {
-        throw new HomeServerError('unreachable', `Request to ${url} failed: ${error.message}`);
+        // `fetch` has no error code that tells an untrusted certificate from a closed port.
+        const code = url.startsWith('https:') ? 'unreachableOverTls' : 'unreachable';
+        throw new HomeServerError(code, `Request to ${url} failed: ${error.message}`);
     } finally {
         clearTimeout(timeout);
     }
@@ -88,7 +90,7 @@ export async function findServer(candidateUrls) {
             errors.push(error);
         }
     }
-    throw errors.findLast((error) => error.code !== 'unreachable') ?? errors[0];
+    throw errors.findLast((error) => !error.code.startsWith('unreachable')) ?? errors[0];
 }
 
 /** Resolves the credential for an authorization code. */

@@ -7,8 +7,6 @@ import { buildCallbackScript, buildProbeScript } from '../utils/bridgeScripts';
 export const FIRST_MESSAGE_TIMEOUT_MS = 20_000;
 export const CONNECTION_TIMEOUT_MS = 30_000;
 
-// Home Assistant serves files and add-on pages here, which never use the bridge.
-const NON_FRONTEND_PATH_PATTERN = /^\/(api|local)\//;
 const KIOSK_MODE_COMMAND = {
     id: 1,
     type: 'command',
@@ -20,7 +18,7 @@ const messageSchema = z.object({
     bridgeNonce: z.string(),
     method: z.enum(['getExternalAuth', 'revokeExternalAuth', 'externalBus', 'reportState']),
     payload: z.looseObject({}),
-    isHidden: z.boolean(),
+    isConnectionExpected: z.boolean(),
 });
 
 /**
@@ -66,13 +64,12 @@ export function createAuthBridge({
         }
     }
 
-    function trackConnection({ payload: busMessage, isHidden }) {
+    function trackConnection({ payload: busMessage, isConnectionExpected }) {
         if (busMessage.type === 'config/get') isConnected = false;
         if (busMessage.type === 'connection-status') {
             isConnected = busMessage.payload?.event === 'connected';
         }
-        // The frontend closes its connection on purpose while its document is hidden.
-        if (isConnected || isHidden) clearConnectionTimeout();
+        if (isConnected || !isConnectionExpected) clearConnectionTimeout();
         else connectionTimeout ??= setTimeout(onFailure, CONNECTION_TIMEOUT_MS);
     }
 
@@ -117,7 +114,6 @@ export function createAuthBridge({
         handleDocumentReady(url) {
             clearTimeouts();
             if (getUrlOrigin(url) !== serverUrl) return;
-            if (NON_FRONTEND_PATH_PATTERN.test(new URL(url).pathname)) return;
             firstMessageTimeout = setTimeout(handleFirstMessageTimeout, FIRST_MESSAGE_TIMEOUT_MS);
             // An earlier message could have come from this document or from the previous one.
             injectScript(buildProbeScript(serverUrl));

@@ -29,7 +29,8 @@ const reportConnection = (event) =>
     callApp('externalBus', { type: 'connection-status', payload: { event } });
 
 function finishLoadAndWait() {
-    bridge.handleDocumentReady(page.window.location.href);
+    // Android reports only the origin of a message's sender.
+    bridge.handleDocumentReady(page.window.location.origin);
     jest.advanceTimersByTime(FIRST_MESSAGE_TIMEOUT_MS);
 }
 
@@ -92,7 +93,12 @@ describe('requests', () => {
 
 describe('guards', () => {
     const buildRequest = (bridgeNonce) =>
-        JSON.stringify({ bridgeNonce, method: 'getExternalAuth', payload: {}, isHidden: false });
+        JSON.stringify({
+            bridgeNonce,
+            method: 'getExternalAuth',
+            payload: {},
+            isConnectionExpected: true,
+        });
 
     test.each([
         ['the nonce and origin', 1, SERVER_URL, buildRequest(NONCE)],
@@ -142,6 +148,7 @@ describe('a document that sends no message', () => {
         loadDocument(url);
         finishLoadAndWait();
         expect(options.reloadPage).not.toHaveBeenCalled();
+        expect(jest.getTimerCount()).toBe(0);
     });
 });
 

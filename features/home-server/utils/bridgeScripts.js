@@ -13,22 +13,26 @@ true;`;
 /**
  * Builds the document-start script that defines `window.externalApp`, through which Home
  * Assistant's frontend asks its host app for tokens. `reportState` is this app's own addition.
+ *
+ * No connection is expected of the files and add-on pages under /local/ and /api/, or of a hidden
+ * frontend, which disconnects on purpose.
  */
 export function buildBridgeScript(serverUrl, nonce) {
     return restrictToOrigin(
         serverUrl,
-        `var isUsed = false;
+        `var isFrontend = !['api', 'local'].includes(window.location.pathname.split('/')[1]);
+    var isUsed = false;
     function sendMessage(method, payload) {
         isUsed = true;
         window.ReactNativeWebView.postMessage(JSON.stringify({
             bridgeNonce: ${encodeValue(nonce)},
             method: method,
             payload: JSON.parse(payload),
-            isHidden: document.hidden === true
+            isConnectionExpected: isFrontend && !document.hidden
         }));
     }
     function reportState() {
-        if (isUsed) sendMessage('reportState', '{}');
+        if (isUsed || !isFrontend) sendMessage('reportState', '{}');
     }
     document.addEventListener('visibilitychange', reportState);
     window.externalApp = {
@@ -40,7 +44,7 @@ export function buildBridgeScript(serverUrl, nonce) {
     );
 }
 
-/** Builds a script that sends a bridge message if the document has already used the bridge. */
+/** Builds a script that sends a bridge message, unless the frontend has not used the bridge. */
 export function buildProbeScript(serverUrl) {
     return restrictToOrigin(serverUrl, 'if (window.externalApp) window.externalApp.reportState();');
 }

@@ -2,8 +2,8 @@
 export const LOG_SOURCE = 'Home Assistant';
 
 /**
- * `code` is unreachable, unavailable, notHomeAssistant, banned, proxyMisconfigured, refused,
- * signedOut, invalidCallback or keychain. The message is logged, so it never holds a response body.
+ * errorText.js lists each `code` with its explanation. The message is logged, so `detail` never
+ * holds a response body.
  */
 export class HomeServerError extends Error {
     constructor(code, detail) {
