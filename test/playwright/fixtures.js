@@ -5,6 +5,7 @@ import { startSampleDashboards } from '../../dev/sample-dashboards/server';
 import { startHttpServer } from '../../dev/startHttpServer';
 import { buildStorageItems } from '../helpers/configFixtures';
 import { captureScreenshots } from './captureScreenshots';
+import { startTestPageServer } from './testPageServer';
 
 export { expect } from '@playwright/test';
 
@@ -37,6 +38,12 @@ export const test = baseTest.extend({
         const sampleServer = await startSampleDashboards();
         await provide(sampleServer);
         await sampleServer.stop();
+    },
+
+    pageServer: async ({}, provide) => {
+        const pageServer = await startTestPageServer();
+        await provide(pageServer);
+        await pageServer.stop();
     },
 
     /** Opens the app with stored state. `fakes` are the options of `createFakeServices`. */
