@@ -1,5 +1,1 @@
-import Screen from '../../../components/Screen';
-
-export default function CycleRoute() {
-    return <Screen kind="tab" title="Cycle" />;
-}
+export { default } from '../../../features/cycle/components/CycleEditorScreen';

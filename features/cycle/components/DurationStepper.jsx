@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import DurationField from '../../../components/DurationField';
+import IconButton from '../../../components/IconButton';
+import Sheet from '../../../components/Sheet';
+import Touchable from '../../../components/Touchable';
+import { CYCLE_DURATION_SEC_RANGE } from '../../../constants/limits';
+import { colors, sizes, spacing } from '../../../constants/theme';
+import { formatDuration } from '../../../utils/formatting';
+import useProGate from '../../subscription/hooks/useProGate';
+import useCycleUpdate from '../hooks/useCycleUpdate';
+import { changeDuration, getLongerDuration, getShorterDuration } from '../utils/cycleUpdates';
+
+// One unit keeps the value narrow, so that the buttons stay under the finger as it changes.
+function formatStepperValue(durationSec) {
+    const isWholeMinutes = durationSec > 60 && durationSec % 60 === 0;
+    return isWholeMinutes ? formatDuration(durationSec) : `${durationSec} s`;
+}
+
+/** Steps an entry's duration. Pressing the value opens a sheet to type it. */
+export default function DurationStepper({ dashboard, durationSec }) {
+    const updateCycle = useCycleUpdate();
+    const { requirePro } = useProGate();
+    const [isTyping, setIsTyping] = useState(false);
+    const valueText = formatStepperValue(durationSec);
+
+    function updateDuration(getNextDuration) {
+        updateCycle((cycle) => changeDuration(cycle, dashboard.id, getNextDuration));
+    }
+
+    function submitDuration(typedDurationSec) {
+        setIsTyping(false);
+        updateDuration(() => typedDurationSec);
+    }
+
+    return (
+        <View style={styles.stepper}>
+            <IconButton
+                icon="minus"
+                label={`Less time for ${dashboard.name}`}
+                disabled={durationSec === CYCLE_DURATION_SEC_RANGE.min}
+                onPress={() => updateDuration(getShorterDuration)}
+            />
+            <Touchable
+                label={`Time for ${dashboard.name}: ${valueText}`}
+                accessibilityHint="Type an exact time"
+                onPress={requirePro(() => setIsTyping(true))}
+                style={styles.value}
+            >
+                <AppText variant="button" color={colors.accentText}>
+                    {valueText}
+                </AppText>
+            </Touchable>
+            <IconButton
+                icon="plus"
+                label={`More time for ${dashboard.name}`}
+                disabled={durationSec === CYCLE_DURATION_SEC_RANGE.max}
+                onPress={() => updateDuration(getLongerDuration)}
+            />
+            {isTyping && (
+                <Sheet title={`Time for ${dashboard.name}`} onClose={() => setIsTyping(false)}>
+                    <DurationField range={CYCLE_DURATION_SEC_RANGE} onSubmit={submitDuration} />
+                </Sheet>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    stepper: { flexDirection: 'row', alignItems: 'center' },
+    value: {
+        alignItems: 'center',
+        justifyContent: 'center',
+        minWidth: 72,
+        minHeight: sizes.touchTarget,
+        paddingHorizontal: spacing.xs,
+    },
+});
