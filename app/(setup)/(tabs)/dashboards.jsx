@@ -1,5 +1,1 @@
-import Screen from '../../../components/Screen';
-
-export default function DashboardsRoute() {
-    return <Screen kind="tab" title="Dashboards" />;
-}
+export { default } from '../../../features/dashboards/components/list/DashboardListScreen';

@@ -1,0 +1,28 @@
+import { useRouter } from 'expo-router';
+
+import Row from '../../../../components/Row';
+import useNeedsSignIn from '../../../home-server/hooks/useNeedsSignIn';
+
+/** Opens the Home Assistant sign-in, which works on the saved address and not the typed one. */
+export default function HomeAssistantRow({ savedDashboard, hasOriginChanged }) {
+    const router = useRouter();
+    const needsSignIn = useNeedsSignIn(savedDashboard);
+    const isAddressSaved = Boolean(savedDashboard) && !hasOriginChanged;
+
+    function describeSignIn() {
+        if (!isAddressSaved) return { subtitle: 'Save this address first', trailing: null };
+        if (needsSignIn) return { subtitle: 'Signed out. Sign in again.', tone: 'warning' };
+        if (savedDashboard.credentialRef) return { subtitle: 'Signed in', tone: 'active' };
+        return { subtitle: 'Sign in once and stay signed in' };
+    }
+
+    return (
+        <Row
+            icon="log-in"
+            title="Home Assistant sign-in"
+            {...describeSignIn()}
+            disabled={!isAddressSaved}
+            onPress={() => router.navigate(`/home-server?dashboardId=${savedDashboard.id}`)}
+        />
+    );
+}
