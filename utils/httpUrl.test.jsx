@@ -64,13 +64,13 @@ test.each([
     });
 });
 
-test('any text gives an error, or a URL that parses to itself', () => {
+test('any text gives an error, or a URL that parses to itself', async () => {
     const urlTexts = fc.oneof(
         fc.string({ unit: 'grapheme' }),
         fc.string().map((text) => `nas${text}`),
         fc.webUrl({ withQueryParameters: true, withFragments: true }),
     );
-    fc.assert(
+    await fc.assert(
         fc.property(urlTexts, (urlText) => {
             const { url, error } = parseHttpUrl(urlText);
             if (!error) expect(parseHttpUrl(url)).toEqual({ url, basicAuth: null });

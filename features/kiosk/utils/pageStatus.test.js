@@ -52,7 +52,7 @@ test('a page that needs a sign-in is not retried', () => {
     expect(getRetryDelay(status)).toBeNull();
 });
 
-test('after any events a failed page has a retry due within 4 minutes', () => {
+test('after any events a failed page has a retry due within 4 minutes', async () => {
     const events = fc.constantFrom(
         HTML_READY,
         LOAD_EVENT,
@@ -62,7 +62,7 @@ test('after any events a failed page has a retry due within 4 minutes', () => {
         ...['crashed', 'frozen', 'timeout', 'unreachable'].map(createFailure),
         ...[404, 502].map(createHttpError),
     );
-    fc.assert(
+    await fc.assert(
         fc.property(fc.array(events, { maxLength: 200, size: 'max' }), (sequence) => {
             const status = applyEvents(...sequence);
             fc.pre(status.phase === 'failed');
