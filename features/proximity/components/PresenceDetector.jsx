@@ -1,11 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import useServices from '../../../hooks/useServices';
 import useTimeout from '../../../hooks/useTimeout';
 import { getBackoffDelay } from '../../../utils/backoff';
 import useCameraAccess from '../hooks/useCameraAccess';
 import { LOG_SOURCE } from '../services/cameraAccessStore';
-import CameraSession from './CameraSession';
 
 // Fractions of the frame width. At a 70° field of view, a face at about 0.5 m, 1 m and 2 m.
 const MIN_FACE_SIZES = { low: 0.2, medium: 0.1, high: 0.05 };
@@ -22,19 +21,32 @@ export default function PresenceDetector({
     errorFallback = null,
     children,
 }) {
-    const { debugLog } = useServices();
+    const { camera, debugLog } = useServices();
     const { permission, refreshAccess } = useCameraAccess();
+    const [isPresent, setIsPresent] = useState(false);
     const [failureCount, setFailureCount] = useState(0);
     const [isRestartPending, setIsRestartPending] = useState(false);
+    const isPermitted = permission === 'granted';
+
+    // A camera that stops does not report that the face has gone.
+    if (isPresent && (!isPermitted || isRestartPending)) setIsPresent(false);
+
+    const reportPresence = useEffectEvent(onPresenceChange);
+    useEffect(() => {
+        if (!isPresent) return undefined;
+        reportPresence(true);
+        // As a cleanup, this also reports absence on unmount.
+        return () => reportPresence(false);
+    }, [isPresent]);
 
     useTimeout(
         () => setIsRestartPending(false),
         isRestartPending ? getBackoffDelay(failureCount, RESTART_BACKOFF) : null,
     );
 
-    function handlePresenceChange(isPresent) {
-        if (isPresent) setFailureCount(0);
-        onPresenceChange(isPresent);
+    function handleFacePresenceChange(isFacePresent) {
+        setIsPresent(isFacePresent);
+        if (isFacePresent) setFailureCount(0);
     }
 
     function handleError(error) {
@@ -45,13 +57,13 @@ export default function PresenceDetector({
         refreshAccess();
     }
 
-    if (permission !== 'granted') return null;
+    if (!isPermitted) return null;
     if (isRestartPending) return errorFallback;
     return (
         <>
-            <CameraSession
+            <camera.FaceDetector
                 minFaceSize={MIN_FACE_SIZES[sensitivity]}
-                onPresenceChange={handlePresenceChange}
+                onFacePresenceChange={handleFacePresenceChange}
                 onError={handleError}
             />
             {children}
