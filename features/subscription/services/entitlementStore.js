@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 
 import { cachedEntitlementSchema, getNextCheckDelay, isCachedProValid } from '../utils/entitlement';
 
-export const CHECK_TIMEOUT_MS = 5000;
+const CHECK_TIMEOUT_MS = 5000;
 export const LOG_SOURCE = 'Subscription';
 const CACHE_KEY = 'entitlement';
 
