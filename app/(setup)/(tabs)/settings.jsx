@@ -1,5 +1,1 @@
-import Screen from '../../../components/Screen';
-
-export default function SettingsRoute() {
-    return <Screen kind="tab" title="Settings" />;
-}
+export { default } from '../../../features/settings/components/SettingsScreen';
