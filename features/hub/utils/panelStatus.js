@@ -1,0 +1,67 @@
+import { getUrlHost } from '../../../utils/httpUrl';
+
+/**
+ * Returns the error code of each failing page by dashboard id. A code lasts until its page loads,
+ * through retries and while the cycle has it unmounted, because a gap restarts the hub's alert delay.
+ */
+export function trackPageErrors(previousCodes, pages, { cycle }) {
+    const cycleIds = cycle.enabled ? cycle.entries.map((entry) => entry.dashboardId) : [];
+    const errorCodes = new Map();
+    for (const dashboardId of [...cycleIds, ...Object.keys(pages)]) {
+        const page = pages[dashboardId];
+        const previousCode = page?.phase === 'loaded' ? null : previousCodes.get(dashboardId);
+        const code = page?.error?.code ?? previousCode;
+        if (code) errorCodes.set(dashboardId, code);
+    }
+    return errorCodes;
+}
+
+/** With proximity on, this omits each field whose changes would show that a person is there. */
+function getActivityFields(kioskStatus, { dashboards, settings, cycle }) {
+    if (settings.proximityEnabled) {
+        return {
+            displayState: null,
+            // Constant while a setup screen opens and closes.
+            isKioskShowing: dashboards.length > 0,
+            // A touch pauses the cycle, so the times of its steps would reveal one.
+            visibleDashboardId: cycle.enabled ? null : kioskStatus.visibleDashboardId,
+        };
+    }
+    return {
+        displayState: kioskStatus.displayState,
+        isKioskShowing: kioskStatus.isShowing,
+        visibleDashboardId: kioskStatus.visibleDashboardId,
+    };
+}
+
+/**
+ * Returns everything that a panel reports. Of an address it holds the host alone.
+ *
+ * @returns {import('../api').components['schemas']['PanelStatus']}
+ */
+export function buildPanelStatus({
+    config,
+    effectiveConfig,
+    kioskStatus,
+    errorCodes,
+    powerState,
+    appVersion,
+}) {
+    const failingDashboard = config.dashboards.find(({ id }) => errorCodes.has(id));
+    const unlockedIds = effectiveConfig.dashboards.map(({ id }) => id);
+    return {
+        ...getActivityFields(kioskStatus, effectiveConfig),
+        pageError: failingDashboard
+            ? { code: errorCodes.get(failingDashboard.id), host: getUrlHost(failingDashboard.url) }
+            : null,
+        batteryPercent: powerState.level === null ? null : Math.round(powerState.level * 100),
+        isCharging: powerState.isCharging,
+        appVersion,
+        dashboards: config.dashboards.map(({ id, name, templateId }) => ({
+            id,
+            name,
+            templateId,
+            isLocked: !unlockedIds.includes(id),
+        })),
+    };
+}
