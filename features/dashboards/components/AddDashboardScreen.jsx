@@ -1,7 +1,7 @@
 import Screen from '../../../components/Screen';
 import useLayoutMetrics from '../../../hooks/useLayoutMetrics';
+import RestrictionMessage from '../../subscription/components/RestrictionMessage';
 import useDashboardLimit from '../../subscription/hooks/useDashboardLimit';
-import RestrictionMessage from './RestrictionMessage';
 import TemplateGrid from './TemplateGrid';
 
 export default function AddDashboardScreen() {

@@ -13,7 +13,7 @@ import useServices from '../../../../hooks/useServices';
 import useUnsavedChanges from '../../../../hooks/useUnsavedChanges';
 import useDashboardForm from '../../hooks/useDashboardForm';
 import useSaveDashboard from '../../hooks/useSaveDashboard';
-import RestrictionMessage from '../RestrictionMessage';
+import RestrictionMessage from '../../../subscription/components/RestrictionMessage';
 import AccessOptions from './AccessOptions';
 import IdleSheet from './IdleSheet';
 import LoginSheet from './LoginSheet';

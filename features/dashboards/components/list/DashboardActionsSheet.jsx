@@ -9,7 +9,7 @@ import Sheet from '../../../../components/Sheet';
 import useAppNavigation from '../../../../hooks/useAppNavigation';
 import useConfig from '../../../../hooks/useConfig';
 import useServices from '../../../../hooks/useServices';
-import { LOCKED_MESSAGE } from '../RestrictionMessage';
+import { LOCKED_MESSAGE } from '../../../subscription/components/RestrictionMessage';
 
 const DELETE_MESSAGE = 'This removes its address, options and saved login from this panel.';
 const DELETE_LAST_MESSAGE = `${DELETE_MESSAGE} The panel has nothing to show until you add another dashboard.`;

@@ -13,9 +13,9 @@ import { PRO_DASHBOARD_LIMIT } from '../../../../constants/limits';
 import { spacing } from '../../../../constants/theme';
 import useConfig from '../../../../hooks/useConfig';
 import useLayoutMetrics from '../../../../hooks/useLayoutMetrics';
+import { PRO_LIMIT_MESSAGE } from '../../../subscription/components/RestrictionMessage';
 import useDashboardLimit from '../../../subscription/hooks/useDashboardLimit';
 import useProGate from '../../../subscription/hooks/useProGate';
-import { PRO_LIMIT_MESSAGE } from '../RestrictionMessage';
 import DashboardCard from './DashboardCard';
 
 const CELL_PADDING = spacing.md / 2;

@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 import Button from '../../../components/Button';
 import StatusMessage from '../../../components/StatusMessage';
 import { PRO_DASHBOARD_LIMIT } from '../../../constants/limits';
-import useProGate from '../../subscription/hooks/useProGate';
+import useProGate from '../hooks/useProGate';
 
 export const PRO_LIMIT_MESSAGE = `A panel holds up to ${PRO_DASHBOARD_LIMIT} dashboards. Delete one to add another.`;
 export const LOCKED_MESSAGE =
