@@ -1,6 +1,6 @@
 """Registers the HTTP API's blueprints and error handlers."""
 
-from flask import Flask
+from flask import Flask, Response
 from flask_smorest import Api
 
 from duskpanel_hub import health
@@ -46,4 +46,11 @@ def register_api(app: Flask) -> HubApi:
     for blueprint in BLUEPRINTS:
         api.register_blueprint(blueprint, url_prefix=f"/api/v{health.API_VERSION}")
     register_error_handlers(app)
+    app.after_request(_disable_caching)
     return api
+
+
+def _disable_caching(response: Response) -> Response:
+    # iOS would otherwise write tokens and backups to its on-disk URL cache.
+    response.headers["Cache-Control"] = "no-store"
+    return response

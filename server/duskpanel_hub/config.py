@@ -26,6 +26,8 @@ def load_config(environment: Environment) -> dict[str, Any]:
     if len(secret_key) < MIN_SECRET_KEY_LENGTH:
         raise ConfigError(f"SECRET_KEY must have at least {MIN_SECRET_KEY_LENGTH} characters.")
     redis_url = environment.get("REDIS_URL") or None
+    if redis_url and not redis_url.startswith(("redis://", "rediss://")):
+        raise ConfigError("REDIS_URL must start with redis:// or rediss://.")
     # Redis channels ignore the database number, so hubs that share a server need distinct names.
     redis_key_prefix = f"duskpanel:{database_url.database}:"
 
@@ -38,7 +40,7 @@ def load_config(environment: Environment) -> dict[str, Any]:
         "SQLALCHEMY_DATABASE_URI": database_url.render_as_string(hide_password=False),
         "SQLALCHEMY_ENGINE_OPTIONS": {
             "pool_pre_ping": True,
-            "connect_args": {"connect_timeout": 5},
+            "connect_args": {"connect_timeout": 5, "tcp_user_timeout": 15_000},
             # Keeps backups and hashes out of logged exceptions.
             "hide_parameters": True,
         },
@@ -61,7 +63,7 @@ def parse_database_url(url_text: str) -> URL:
         raise ConfigError(message) from None
     if url.get_backend_name() not in {"postgres", "postgresql"}:
         raise ConfigError(message)
-    return url.set(drivername="postgresql+psycopg")
+    return url.set(drivername="postgresql")
 
 
 def _load_mail_config(environment: Environment) -> dict[str, Any]:

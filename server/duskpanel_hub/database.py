@@ -45,8 +45,6 @@ def check_database_connection(engine: Engine) -> None:
         engine.connect().close()
     except exc.OperationalError as error:
         raise ConfigError(f"Cannot connect to DATABASE_URL: {summarize_error(error)}") from None
-    # Celery forks after this check, and a pooled connection must not cross a fork.
-    engine.dispose()
 
 
 def summarize_error(error: Exception) -> str:

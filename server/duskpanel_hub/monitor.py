@@ -15,7 +15,7 @@ from duskpanel_hub.alerts.rules import OFFLINE_DELAY
 from duskpanel_hub.database import DATABASE_OUTAGE_ERRORS, summarize_error
 from duskpanel_hub.extensions import socketio
 from duskpanel_hub.panels.connections import LEASE_DURATION, expire_leases, renew_leases
-from duskpanel_hub.panels.service import start_due_alerts
+from duskpanel_hub.panels.service import publish_mailed_alerts, start_due_alerts
 
 CHECK_INTERVAL_SECONDS = 15
 
@@ -43,6 +43,7 @@ def run_check(uptime: timedelta) -> None:
     """
     renew_leases()
     close_revoked_owner_sockets()
+    publish_mailed_alerts(max_age=timedelta(seconds=2 * CHECK_INTERVAL_SECONDS))
     if uptime >= LEASE_DURATION:
         expire_leases()
     if uptime >= OFFLINE_DELAY:

@@ -2,6 +2,7 @@
 
 import logging
 from typing import Any, ClassVar
+from uuid import UUID
 
 import flask_socketio
 from flask import request, session
@@ -28,31 +29,36 @@ def get_socket_id() -> str:
 
 
 class AuthenticatedNamespace(flask_socketio.Namespace):
-    """Accepts tokens of `token_kind` and keeps `token_id` in the socket's session."""
+    """Accepts tokens of `token_kind` and keeps the token's id in `session[token_kind]`.
+
+    A device that is both panel and remote can join both namespaces over one connection, and they
+    then share one session.
+    """
 
     token_kind: ClassVar[TokenKind]
 
     def register_connection(self, token: AccessToken) -> None:
         """Hook that runs in the transaction that accepts the socket."""
 
-    def unregister_connection(self) -> None:
+    def unregister_connection(self, token_id: UUID) -> None:
         """Hook that runs in the transaction that releases the socket."""
 
     def on_connect(self, auth: Any = None) -> None:
         try:
             token = self._authenticate_socket(auth)
-            session["token_id"] = token.id
+            session[self.token_kind] = token.id
             self.register_connection(token)
             db.session.commit()
         except DATABASE_OUTAGE_ERRORS:
             raise SocketRefusedError(ErrorCode.SERVICE_UNAVAILABLE) from None
 
     def on_disconnect(self, reason: str | None = None) -> None:
-        if "token_id" not in session:
+        token_id = session.get(self.token_kind)
+        if token_id is None:
             return
         try:
-            detach_socket(session["token_id"], get_socket_id())
-            self.unregister_connection()
+            detach_socket(token_id, get_socket_id())
+            self.unregister_connection(token_id)
             db.session.commit()
         except DATABASE_OUTAGE_ERRORS as error:
             # A panel's lease expires instead.

@@ -9,7 +9,7 @@ from duskpanel_hub.mail import is_mail_configured
 from duskpanel_hub.panels.models import Panel
 
 
-def update_alerts(panel: Panel, *, can_start: bool = True) -> bool:
+def update_alerts(panel: Panel) -> bool:
     """Start and end alerts of a locked `panel` in the caller's transaction.
 
     Return whether any changed. Disabled alerts end silently, since nothing has recovered.
@@ -24,7 +24,7 @@ def update_alerts(panel: Panel, *, can_start: bool = True) -> bool:
     started_alerts = [
         Alert(panel_id=panel.id, kind=kind, started_at=started_at)
         for kind, started_at in find_due_alerts(panel, now).items()
-        if can_start and panel.alerts_enabled and kind not in open_kinds
+        if panel.alerts_enabled and kind not in open_kinds
     ]
     if not ended_alerts and not started_alerts:
         return False

@@ -1,5 +1,5 @@
 from collections.abc import Mapping
-from contextlib import closing
+from functools import cache
 from typing import TYPE_CHECKING, Any
 
 import boto3
@@ -14,7 +14,18 @@ if TYPE_CHECKING:
 
 
 def copy_backups() -> None:
-    run_due_jobs(BackupCopy, _upload_copy)
+    # A client takes about 100 ms to create, and most runs have nothing to upload.
+    get_client = cache(lambda: create_s3_client(current_app.config))
+
+    def upload_copy(backup_copy: BackupCopy) -> None:
+        get_client().put_object(
+            Bucket=current_app.config["S3_BUCKET"],
+            Key=backup_copy.object_key,
+            Body=backup_copy.content.encode(),
+            ContentType="application/json",
+        )
+
+    run_due_jobs(BackupCopy, upload_copy)
 
 
 def create_s3_client(config: Mapping[str, Any]) -> "S3Client":
@@ -33,13 +44,3 @@ def create_s3_client(config: Mapping[str, Any]) -> "S3Client":
             request_checksum_calculation="when_required",
         ),
     )
-
-
-def _upload_copy(backup_copy: BackupCopy) -> None:
-    with closing(create_s3_client(current_app.config)) as client:
-        client.put_object(
-            Bucket=current_app.config["S3_BUCKET"],
-            Key=backup_copy.object_key,
-            Body=backup_copy.content.encode(),
-            ContentType="application/json",
-        )

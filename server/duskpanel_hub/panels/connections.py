@@ -8,14 +8,13 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select, update
-from sqlalchemy.orm import selectinload
 
 from duskpanel_hub.accounts.tokens import detach_socket
 from duskpanel_hub.alerts.service import update_alerts
 from duskpanel_hub.clock import get_current_time
 from duskpanel_hub.extensions import db
 from duskpanel_hub.panels.models import Panel
-from duskpanel_hub.panels.service import lock_panel_by_token, publish_panel
+from duskpanel_hub.panels.service import lock_available_panels, lock_panel_by_token, publish_panel
 from duskpanel_hub.realtime import PANEL_NAMESPACE, close_socket, get_local_socket_ids
 
 LEASE_DURATION = timedelta(seconds=60)
@@ -26,9 +25,12 @@ def connect_panel(token_id: UUID, socket_id: str) -> None:
     panel = lock_panel_by_token(token_id)
     replaced_socket_id = panel.socket_id
     panel.socket_id = socket_id
-    panel.last_seen_at = get_current_time()
-    # The stored status predates this connection, so it must not start an alert.
-    update_alerts(panel, can_start=False)
+    now = get_current_time()
+    if panel.page_failing_since:
+        # Time spent offline does not count toward the page alert's delay.
+        panel.page_failing_since += now - panel.last_seen_at
+    panel.last_seen_at = now
+    update_alerts(panel)
     publish_panel(panel)
     if replaced_socket_id:
         detach_socket(token_id, replaced_socket_id)
@@ -63,15 +65,8 @@ def renew_leases() -> None:
 
 
 def expire_leases() -> None:
-    expired_panels = db.session.scalars(
-        select(Panel)
-        .where(
-            Panel.socket_id.is_not(None), Panel.last_seen_at < get_current_time() - LEASE_DURATION
-        )
-        .options(selectinload(Panel.open_alerts))
-        .with_for_update(skip_locked=True)
-    ).all()
-    for panel in expired_panels:
+    is_expired = Panel.last_seen_at < get_current_time() - LEASE_DURATION
+    for panel in lock_available_panels(Panel.socket_id.is_not(None), is_expired):
         _mark_offline(panel)
     db.session.commit()
 

@@ -1,9 +1,11 @@
 """Changes to a panel. Each one locks the panel's row, which also serializes its alerts."""
 
+from collections.abc import Sequence
+from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.orm import selectinload
 
 from duskpanel_hub.alerts.models import Alert, AlertKind
@@ -25,6 +27,14 @@ def lock_panel_by_token(token_id: UUID) -> Panel:
     if panel is None:
         raise ApiError(ErrorCode.INVALID_TOKEN)
     return panel
+
+
+def lock_available_panels(*conditions: ColumnElement[bool]) -> Sequence[Panel]:
+    """Lock the matching panels, skipping those that another transaction holds."""
+    query = select(Panel).where(*conditions).options(selectinload(Panel.open_alerts))
+    # Commits do not expire instances, so one from an earlier transaction could be stale.
+    query = query.execution_options(populate_existing=True)
+    return db.session.scalars(query.with_for_update(skip_locked=True)).all()
 
 
 def publish_panel(panel: Panel) -> None:
@@ -61,17 +71,20 @@ def start_due_alerts() -> None:
     """Start the alerts that become due through elapsed time, without an event from the panel."""
     is_offline = Panel.socket_id.is_(None)
     is_page_failing = ~is_offline & Panel.page_failing_since.is_not(None)
-    candidates = db.session.scalars(
-        select(Panel)
-        .where(
-            Panel.alerts_enabled,
-            (is_offline & ~Panel.open_alerts.any(Alert.kind == AlertKind.OFFLINE))
-            | (is_page_failing & ~Panel.open_alerts.any(Alert.kind == AlertKind.PAGE_FAILING)),
-        )
-        .options(selectinload(Panel.open_alerts))
-        .with_for_update(skip_locked=True)
-    ).all()
+    candidates = lock_available_panels(
+        Panel.alerts_enabled.is_(True),
+        (is_offline & ~Panel.open_alerts.any(Alert.kind == AlertKind.OFFLINE))
+        | (is_page_failing & ~Panel.open_alerts.any(Alert.kind == AlertKind.PAGE_FAILING)),
+    )
     for panel in candidates:
         if update_alerts(panel):
             publish_panel(panel)
+    db.session.commit()
+
+
+def publish_mailed_alerts(max_age: timedelta) -> None:
+    """Publish a recent `mailed_at` on behalf of the worker, which holds no sockets."""
+    is_recently_mailed = Alert.mailed_at > get_current_time() - max_age
+    for panel in lock_available_panels(Panel.open_alerts.any(is_recently_mailed)):
+        publish_panel(panel)
     db.session.commit()

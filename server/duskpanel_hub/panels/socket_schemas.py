@@ -42,7 +42,11 @@ class PanelStatusSchema(CamelCaseSchema):
         validate=validate.OneOf(DISPLAY_STATES),
         metadata={"description": "Null when the panel withholds it or is offline."},
     )
-    is_kiosk_showing = fields.Boolean(required=True)
+    is_kiosk_showing = fields.Boolean(
+        required=True,
+        allow_none=True,
+        metadata={"description": "Null when the panel withholds it."},
+    )
     visible_dashboard_id = Text(required=True, allow_none=True, validate=validate_dashboard_id)
     page_error = fields.Nested(
         PageErrorSchema,

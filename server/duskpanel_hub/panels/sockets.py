@@ -3,6 +3,7 @@
 import logging
 from collections.abc import Callable
 from typing import Any
+from uuid import UUID
 
 from flask import session
 from marshmallow import Schema, ValidationError
@@ -33,8 +34,8 @@ class PanelNamespace(AuthenticatedNamespace):
     def register_connection(self, token: AccessToken) -> None:
         connect_panel(token.id, get_socket_id())
 
-    def unregister_connection(self) -> None:
-        disconnect_panel(session["token_id"], get_socket_id())
+    def unregister_connection(self, token_id: UUID) -> None:
+        disconnect_panel(token_id, get_socket_id())
 
     def on_status(self, payload: Any = None, *_extra_arguments: Any) -> Acknowledgement:
         return _handle_event(status_schema, payload, apply_status)
@@ -53,7 +54,7 @@ def _handle_event(
     """Validate `payload` and apply it to this socket's panel in one transaction."""
     try:
         event = schema.load(payload)
-        apply_event(lock_panel_by_token(session["token_id"]), event)
+        apply_event(lock_panel_by_token(session[TokenKind.PANEL]), event)
         db.session.commit()
     except ValidationError as error:
         return {"ok": False, "error": ApiError(ErrorCode.VALIDATION_FAILED, error.messages).body}
