@@ -26,7 +26,9 @@ function waitForHubUrl(hubProcess, onOutput) {
         });
         hubProcess.on('error', reject);
         hubProcess.on('close', (exitCode) => {
-            reject(new Error(`${FAILURE_PREFIX}it exited with code ${exitCode} (${lastErrorLine}).`));
+            reject(
+                new Error(`${FAILURE_PREFIX}it exited with code ${exitCode} (${lastErrorLine}).`),
+            );
         });
     });
 }

@@ -2,7 +2,9 @@ import { readFileSync } from 'node:fs';
 
 import { io } from 'socket.io-client';
 
-const SAMPLE_PANELS = JSON.parse(readFileSync(new URL('./samplePanels.json', import.meta.url), 'utf8'));
+const SAMPLE_PANELS = JSON.parse(
+    readFileSync(new URL('./samplePanels.json', import.meta.url), 'utf8'),
+);
 const RECONNECT_DELAY_MS = 2000;
 
 /** Returns the status fields that `command` changes, or the code with which a panel refuses it. */
@@ -25,7 +27,11 @@ function evaluateCommand(status, command) {
 
 function startSimulatedPanel(hubUrl, sample) {
     const status = { ...sample.status };
-    const socket = io(`${hubUrl}/panel`, { transports: ['websocket'], auth: { token: sample.token }, forceNew: true });
+    const socket = io(`${hubUrl}/panel`, {
+        transports: ['websocket'],
+        auth: { token: sample.token },
+        forceNew: true,
+    });
     let reconnectTimer;
 
     function scheduleReconnect() {
@@ -44,7 +50,9 @@ function startSimulatedPanel(hubUrl, sample) {
         socket.on('connect', () => socket.emit('status', status, resolve));
         socket.on('connect_error', (error) => {
             if (error.message === 'service_unavailable') scheduleReconnect();
-            reject(new Error(`Simulated panel "${sample.name}" is not connected: ${error.message}`));
+            reject(
+                new Error(`Simulated panel "${sample.name}" is not connected: ${error.message}`),
+            );
         });
     });
 
@@ -57,7 +65,9 @@ function startSimulatedPanel(hubUrl, sample) {
 
 /** Connects each online sample panel. `ready` resolves once the hub has stored their status. */
 export function startSimulatedPanels(hubUrl) {
-    const panels = SAMPLE_PANELS.filter(({ isOnline }) => isOnline).map((sample) => startSimulatedPanel(hubUrl, sample));
+    const panels = SAMPLE_PANELS.filter(({ isOnline }) => isOnline).map((sample) =>
+        startSimulatedPanel(hubUrl, sample),
+    );
     return {
         ready: Promise.all(panels.map(({ ready }) => ready)),
         stop: () => panels.forEach(({ stop }) => stop()),

@@ -10,10 +10,11 @@ import psycopg
 from flask import Flask
 from flask_migrate import upgrade
 from psycopg.sql import SQL, Identifier
-from sqlalchemy import URL
+from sqlalchemy import URL, event
 
 from duskpanel_hub.app import create_app
 from duskpanel_hub.config import load_config, parse_database_url
+from duskpanel_hub.extensions import db
 
 DEFAULT_DATABASE_URL = "postgresql://127.0.0.1/duskpanel_dev"
 
@@ -24,7 +25,7 @@ def get_dev_database_url() -> URL:
 
 def connect_to_server(database_url: URL) -> psycopg.Connection:
     """Connect to the maintenance database on the server of `database_url`."""
-    url = database_url.set(drivername="postgresql", database="postgres")
+    url = database_url.set(database="postgres")
     return psycopg.connect(
         url.render_as_string(hide_password=False), autocommit=True, connect_timeout=5
     )
@@ -68,3 +69,20 @@ def create_migrated_app(config: dict[str, Any]) -> Flask:
     with app.app_context():
         upgrade()
     return app
+
+
+@contextmanager
+def record_statements(app: Flask) -> Iterator[list[str]]:
+    """Collect the SQL that `app` executes inside the context."""
+    statements: list[str] = []
+    with app.app_context():
+        engine = db.engine
+
+    @event.listens_for(engine, "before_cursor_execute", named=True)
+    def record_statement(statement: str, **_details: Any) -> None:
+        statements.append(statement)
+
+    try:
+        yield statements
+    finally:
+        event.remove(engine, "before_cursor_execute", record_statement)

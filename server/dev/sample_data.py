@@ -31,7 +31,7 @@ def seed_sample_data() -> None:
         return
     user = create_user(**_read_json("testLogins.json")["hub"])
     panels = {}
-    for index, sample in enumerate(_read_json("hub/samplePanels.json")):
+    for index, sample in enumerate(read_sample_panels()):
         with _set_clock_back(days=12 - 3 * index, minutes=47 * index + 30):
             panel = panels[sample["name"]] = _add_sample_panel(user, sample)
         with _set_clock_back(days=12 - 3 * index, minutes=47 * index):
@@ -49,6 +49,10 @@ def seed_sample_data() -> None:
         update_alerts(panels["Garage"])
         db.session.commit()
         send_alert_mails()
+
+
+def read_sample_panels() -> list[dict[str, Any]]:
+    return _read_json("hub/samplePanels.json")
 
 
 def _read_json(relative_path: str) -> Any:

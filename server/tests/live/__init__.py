@@ -1,0 +1,1 @@
+"""Tests against gunicorn and the worker, running as separate processes."""
