@@ -6,15 +6,16 @@ import { getCredentialRef, getLinkedServerUrl, linkDashboards } from './credenti
 const SERVER_URL = 'http://ha.local:8123';
 const credentialRef = getCredentialRef(SERVER_URL);
 
-test('every origin has a valid credentialRef', () => {
+test('every origin has a valid credentialRef', async () => {
     const property = fc.property(
         fc.webUrl({ authoritySettings: { withIPv6: true, withPort: true } }),
         (url) => {
             fc.pre(URL.canParse(url));
-            dashboardSchema.shape.credentialRef.parse(getCredentialRef(new URL(url).origin));
+            const originRef = getCredentialRef(new URL(url).origin);
+            expect(dashboardSchema.shape.credentialRef.parse(originRef)).toBe(originRef);
         },
     );
-    fc.assert(property, { seed: 1 });
+    await fc.assert(property, { seed: 1 });
 });
 
 test.each([
