@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+import Banner from '../../../../components/Banner';
+import Confirmation from '../../../../components/Confirmation';
+import FormTextField from '../../../../components/FormTextField';
+import Sheet from '../../../../components/Sheet';
+import useServices from '../../../../hooks/useServices';
+import useHubForm from '../../hooks/useHubForm';
+import useOwnerApi from '../../hooks/useOwnerApi';
+import { currentPasswordSchema } from '../../utils/hubFieldSchemas';
+
+const schema = z.object({ currentPassword: currentPasswordSchema });
+
+export default function DeleteAccountSheet({ onDeleted, onClose }) {
+    const { toasts } = useServices();
+    const ownerApi = useOwnerApi();
+    const form = useHubForm({
+        schema,
+        defaultValues: { currentPassword: '' },
+        async onSubmit(fields) {
+            await ownerApi.deleteAccount(fields);
+            toasts.showToast('Account deleted.');
+            onClose();
+            onDeleted();
+        },
+    });
+    return (
+        <Sheet title="Delete your account?" onClose={onClose}>
+            <Confirmation
+                message="Every panel is unpaired, and the hub deletes your backups, activity and API tokens for good. The panels keep their dashboards."
+                confirmLabel="Delete for good"
+                isBusy={form.isSubmitting}
+                onConfirm={form.submitForm}
+                onCancel={onClose}
+            >
+                <FormTextField
+                    control={form.control}
+                    name="currentPassword"
+                    label="Current password"
+                    kind="password"
+                    icon="lock"
+                />
+                {form.formError ? <Banner tone="error" message={form.formError} /> : null}
+            </Confirmation>
+        </Sheet>
+    );
+}

@@ -1,0 +1,6 @@
+import { QUERY_KEYS } from '../services/ownerQueries';
+import useOwnerQuery from './useOwnerQuery';
+
+export default function usePanelsQuery() {
+    return useOwnerQuery(QUERY_KEYS.panels, (ownerApi) => ownerApi.listPanels());
+}
