@@ -1,25 +1,29 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import { sizes, spacing } from '../../../constants/theme';
-import useLayoutMetrics from '../../../hooks/useLayoutMetrics';
 import useCycleUpdate from '../hooks/useCycleUpdate';
 import { excludeDashboard } from '../utils/cycleUpdates';
 import DashboardSummary from './DashboardSummary';
 import DurationStepper from './DurationStepper';
 import ReorderHandle from './ReorderHandle';
 
-export default function CycleEntryCard({ entry, entryCount }) {
+const SINGLE_LINE_WINDOW_WIDTH = 720;
+
+export default function CycleEntryCard({ entry, entryCount, onTypeDuration }) {
     const { dashboard, durationSec, order } = entry;
     const updateCycle = useCycleUpdate();
-    const { isTablet, isLandscape } = useLayoutMetrics();
-    const isSingleLine = isTablet || isLandscape;
+    const isSingleLine = useWindowDimensions().width >= SINGLE_LINE_WINDOW_WIDTH;
 
     const controls = (
         <View style={styles.line}>
-            <DurationStepper dashboard={dashboard} durationSec={durationSec} />
+            <DurationStepper
+                dashboard={dashboard}
+                durationSec={durationSec}
+                onPressValue={() => onTypeDuration(dashboard)}
+            />
             <Touchable
                 label={`Remove ${dashboard.name} from the cycle`}
                 onPress={() => updateCycle((cycle) => excludeDashboard(cycle, dashboard.id))}

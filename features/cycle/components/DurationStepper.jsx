@@ -1,15 +1,11 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import DurationField from '../../../components/DurationField';
 import IconButton from '../../../components/IconButton';
-import Sheet from '../../../components/Sheet';
 import Touchable from '../../../components/Touchable';
 import { CYCLE_DURATION_SEC_RANGE } from '../../../constants/limits';
 import { colors, sizes, spacing } from '../../../constants/theme';
 import { formatDuration } from '../../../utils/formatting';
-import useProGate from '../../subscription/hooks/useProGate';
 import useCycleUpdate from '../hooks/useCycleUpdate';
 import { changeDuration, getLongerDuration, getShorterDuration } from '../utils/cycleUpdates';
 
@@ -19,20 +15,12 @@ function formatStepperValue(durationSec) {
     return isWholeMinutes ? formatDuration(durationSec) : `${durationSec} s`;
 }
 
-/** Steps an entry's duration. Pressing the value opens a sheet to type it. */
-export default function DurationStepper({ dashboard, durationSec }) {
+export default function DurationStepper({ dashboard, durationSec, onPressValue }) {
     const updateCycle = useCycleUpdate();
-    const { requirePro } = useProGate();
-    const [isTyping, setIsTyping] = useState(false);
     const valueText = formatStepperValue(durationSec);
 
     function updateDuration(getNextDuration) {
         updateCycle((cycle) => changeDuration(cycle, dashboard.id, getNextDuration));
-    }
-
-    function submitDuration(typedDurationSec) {
-        setIsTyping(false);
-        updateDuration(() => typedDurationSec);
     }
 
     return (
@@ -46,7 +34,7 @@ export default function DurationStepper({ dashboard, durationSec }) {
             <Touchable
                 label={`Time for ${dashboard.name}: ${valueText}`}
                 accessibilityHint="Type an exact time"
-                onPress={requirePro(() => setIsTyping(true))}
+                onPress={onPressValue}
                 style={styles.value}
             >
                 <AppText variant="button" color={colors.accentText}>
@@ -59,11 +47,6 @@ export default function DurationStepper({ dashboard, durationSec }) {
                 disabled={durationSec === CYCLE_DURATION_SEC_RANGE.max}
                 onPress={() => updateDuration(getLongerDuration)}
             />
-            {isTyping && (
-                <Sheet title={`Time for ${dashboard.name}`} onClose={() => setIsTyping(false)}>
-                    <DurationField range={CYCLE_DURATION_SEC_RANGE} onSubmit={submitDuration} />
-                </Sheet>
-            )}
         </View>
     );
 }
