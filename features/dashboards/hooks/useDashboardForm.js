@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import useServices from '../../../hooks/useServices';
+import { getUrlOrigin } from '../../../utils/httpUrl';
 import { createFormSchema, createFormValues, resolveAddress } from '../utils/dashboardForm';
 import useBasicLogin from './useBasicLogin';
 
@@ -10,7 +12,9 @@ export default function useDashboardForm({ savedDashboard, templateId }) {
     const { toasts } = useServices();
     const { control, formState, handleSubmit, setFocus, setValue, trigger } = useForm({
         mode: 'onTouched',
-        defaultValues: createFormValues({ savedDashboard, templateId }),
+        // A Home Assistant sign-in can change the saved address while the editor is open.
+        values: createFormValues({ savedDashboard, templateId }),
+        resetOptions: { keepDirtyValues: true, keepDirty: true },
         resolver: zodResolver(createFormSchema(savedDashboard)),
     });
     const { errors, isDirty, isSubmitting } = formState;
@@ -18,6 +22,9 @@ export default function useDashboardForm({ savedDashboard, templateId }) {
     const address = resolveAddress(values, savedDashboard);
     const savedLogin = useBasicLogin(savedDashboard);
     const keepsSavedLogin = values.basicLoginRef !== null && !address.hasOriginChanged;
+    const [loginSourceOrigin, setLoginSourceOrigin] = useState(null);
+    const hasForeignLogin =
+        Boolean(values.username && address.url) && loginSourceOrigin !== getUrlOrigin(address.url);
 
     function updateValues(changes) {
         for (const [field, value] of Object.entries(changes)) {
@@ -28,7 +35,13 @@ export default function useDashboardForm({ savedDashboard, templateId }) {
     function moveLoginFromAddress() {
         if (!address.basicAuth) return;
         updateValues({ address: address.url, basicLoginRef: null, ...address.basicAuth });
+        setLoginSourceOrigin(getUrlOrigin(address.url));
         toasts.showToast('The login in that address has moved to Page login.', 'accent');
+    }
+
+    function removeLogin() {
+        updateValues({ basicLoginRef: null, password: '', username: '' });
+        setLoginSourceOrigin(null);
     }
 
     return {
@@ -41,7 +54,10 @@ export default function useDashboardForm({ savedDashboard, templateId }) {
         savedDashboard,
         savedUsername: keepsSavedLogin ? savedLogin?.username : undefined,
         isSavedLoginMissing: keepsSavedLogin && savedLogin === null,
+        /** The origin of the address that an unsaved login came in, once the address has another. */
+        foreignLoginOrigin: hasForeignLogin ? loginSourceOrigin : null,
         updateValues,
+        removeLogin,
         moveLoginFromAddress,
         focusField: setFocus,
         validateFields: trigger,

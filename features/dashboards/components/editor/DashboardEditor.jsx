@@ -30,6 +30,7 @@ const SHEETS = {
     script: ScriptSheet,
     login: LoginSheet,
 };
+const SHEET_TEXT_FIELDS = ['injectScript', 'username', 'password'];
 
 /** A `restriction` hides the form but keeps its values, since a lapse can happen during an edit. */
 export default function DashboardEditor({ savedDashboard, templateId, restriction }) {
@@ -52,6 +53,11 @@ export default function DashboardEditor({ savedDashboard, templateId, restrictio
         Keyboard.dismiss();
         form.moveLoginFromAddress();
         setSheetName(name);
+    }
+
+    function closeSheet() {
+        form.validateFields(SHEET_TEXT_FIELDS);
+        setSheetName(null);
     }
 
     async function saveAndLeave(values) {
@@ -94,7 +100,7 @@ export default function DashboardEditor({ savedDashboard, templateId, restrictio
             ) : (
                 <RestrictionMessage restriction={restriction} />
             )}
-            {OpenSheet && <OpenSheet form={form} onClose={() => setSheetName(null)} />}
+            {OpenSheet && <OpenSheet form={form} onClose={closeSheet} />}
             {discardPrompt && <DiscardChangesSheet {...discardPrompt} />}
         </Screen>
     );

@@ -43,7 +43,7 @@ export default function LoginSheet({ form, onClose }) {
     }
 
     function removeLogin() {
-        form.updateValues({ basicLoginRef: null, password: '', username: '' });
+        form.removeLogin();
         onClose();
     }
 

@@ -5,7 +5,7 @@ import RowGroup from '../../../../components/RowGroup';
 import Section from '../../../../components/Section';
 import TemplateIcon from '../../../../components/TemplateIcon';
 import { TEMPLATES } from '../../../../constants/templates';
-import { getUrlHost } from '../../../../utils/httpUrl';
+import LoginWarnings from './LoginWarnings';
 
 function getAddressHint(addressText, url) {
     const typedText = addressText.trim();
@@ -16,8 +16,6 @@ function getAddressHint(addressText, url) {
 export default function MainFields({ form, onOpenSheet }) {
     const { control, values, address, savedDashboard } = form;
     const template = TEMPLATES[values.templateId];
-    const losesLogin =
-        address.hasOriginChanged && Boolean(savedDashboard.credentialRef ?? values.basicLoginRef);
 
     return (
         <>
@@ -51,11 +49,7 @@ export default function MainFields({ form, onOpenSheet }) {
                 enterKeyHint="done"
                 onEndEditing={form.moveLoginFromAddress}
             />
-            {losesLogin && (
-                <Banner
-                    message={`The saved login belongs to ${getUrlHost(savedDashboard.url)}. Saving this address removes it, so you’ll need to sign in again.`}
-                />
-            )}
+            <LoginWarnings form={form} />
             {template.tip && <Banner tone="accent" message={template.tip} />}
         </>
     );
