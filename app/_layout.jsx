@@ -6,6 +6,7 @@ import { STACK_SCREEN_OPTIONS } from '../components/navigation/stackOptions';
 import StartupGate from '../components/StartupGate';
 import ToastHost from '../components/ToastHost';
 import HomeServerProvider from '../features/home-server/components/HomeServerProvider';
+import HubProvider from '../features/hub/components/HubProvider';
 import KioskProvider from '../features/kiosk/components/KioskProvider';
 import CameraProvider from '../features/proximity/components/CameraProvider';
 import SubscriptionProvider from '../features/subscription/components/SubscriptionProvider';
@@ -15,27 +16,30 @@ export { default as ErrorBoundary } from '../features/kiosk/components/ErrorReco
 // A deep link opens on top of the Kiosk, so closing it always leads back there.
 export const unstable_settings = { anchor: 'index' };
 
+function FeatureProviders({ children }) {
+    return (
+        <SubscriptionProvider>
+            <CameraProvider>
+                <HomeServerProvider>
+                    <KioskProvider>
+                        <HubProvider>{children}</HubProvider>
+                    </KioskProvider>
+                </HomeServerProvider>
+            </CameraProvider>
+        </SubscriptionProvider>
+    );
+}
+
 export default function RootLayout() {
     return (
         <GestureHandlerRootView>
             <StatusBar style="light" />
             <StartupGate>
-                <SubscriptionProvider>
-                    <CameraProvider>
-                        <HomeServerProvider>
-                            <KioskProvider>
-                                <Stack
-                                    screenOptions={{ ...STACK_SCREEN_OPTIONS, animation: 'fade' }}
-                                >
-                                    <Stack.Screen
-                                        name="index"
-                                        options={{ autoHideHomeIndicator: true }}
-                                    />
-                                </Stack>
-                            </KioskProvider>
-                        </HomeServerProvider>
-                    </CameraProvider>
-                </SubscriptionProvider>
+                <FeatureProviders>
+                    <Stack screenOptions={{ ...STACK_SCREEN_OPTIONS, animation: 'fade' }}>
+                        <Stack.Screen name="index" options={{ autoHideHomeIndicator: true }} />
+                    </Stack>
+                </FeatureProviders>
             </StartupGate>
             <ToastHost />
         </GestureHandlerRootView>

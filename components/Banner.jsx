@@ -51,8 +51,9 @@ const styles = StyleSheet.create({
         flexGrow: 1,
         flexShrink: 1,
         flexBasis: 240,
+        minWidth: 0,
         alignItems: 'center',
         gap: spacing.md,
     },
-    message: { flex: 1 },
+    message: { flex: 1, minWidth: 0 },
 });
