@@ -1,12 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { KITCHEN } from '../../../test/helpers/configFixtures';
 import { advanceTime, renderApp } from '../../../test/helpers/renderApp';
-
-const SETTINGS = { route: '/settings', isPro: true, config: { dashboards: [KITCHEN] } };
+import { renderSettings } from '../../../test/helpers/settingsDriver';
 
 test('a relaunch shows cached Pro without waiting for the store', async () => {
-    const { billing, services, unmount } = await renderApp(SETTINGS);
+    const { billing, services, unmount } = await renderSettings();
     await unmount();
     billing.setFailure('unresponsive');
 
@@ -16,7 +14,7 @@ test('a relaunch shows cached Pro without waiting for the store', async () => {
 });
 
 test('a check that leaves the tier unchanged causes no React commit', async () => {
-    const { billing, getCommitCount } = await renderApp(SETTINGS);
+    const { billing, getCommitCount } = await renderSettings();
     const getEntitlement = jest.spyOn(billing, 'getEntitlement');
     const expectedCommitCount = getCommitCount();
 
@@ -28,7 +26,7 @@ test('a check that leaves the tier unchanged causes no React commit', async () =
 });
 
 test('unmounting removes the update listener', async () => {
-    const { billing, unmount } = await renderApp(SETTINGS);
+    const { billing, unmount } = await renderSettings();
     expect(billing.getListenerCount()).toBe(1);
     await unmount();
     expect(billing.getListenerCount()).toBe(0);

@@ -14,7 +14,7 @@ import UpgradeActions from './UpgradeActions';
 import UpgradeHeader from './UpgradeHeader';
 
 export default function UpgradeScreen() {
-    const { hasTwoColumns, isTablet } = useLayoutMetrics();
+    const { isLandscape, isTablet } = useLayoutMetrics();
     const { goBack } = useAppNavigation();
     const isPro = useIsPro();
     const productQuery = useProduct();
@@ -31,9 +31,13 @@ export default function UpgradeScreen() {
         <UpgradeActions isPro={isPro} productQuery={productQuery} billingActions={billingActions} />
     );
 
-    if (hasTwoColumns) {
+    if (isLandscape) {
         return (
-            <Screen kind="modal" isWide contentStyle={styles.sideBySide}>
+            <Screen
+                kind="modal"
+                isWide
+                contentStyle={[styles.landscape, isTablet && styles.tabletLandscape]}
+            >
                 <View style={styles.column}>
                     <UpgradeHeader isPro={isPro} />
                     {actions}
@@ -46,27 +50,17 @@ export default function UpgradeScreen() {
         );
     }
     return (
-        <Screen
-            kind="modal"
-            footer={!isTablet && actions}
-            contentStyle={isTablet && styles.centered}
-        >
+        <Screen kind="modal" footer={actions} contentStyle={isTablet && styles.tabletPortrait}>
             <UpgradeHeader isPro={isPro} />
             <ProFeatureList isUnlocked={isPro} />
-            {isTablet && actions}
             <SubscriptionTerms />
         </Screen>
     );
 }
 
 const styles = StyleSheet.create({
-    sideBySide: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        justifyContent: 'space-evenly',
-        gap: spacing.xxxl,
-        paddingBottom: spacing.xxxl,
-    },
+    landscape: { flexDirection: 'row', justifyContent: 'space-evenly', gap: spacing.xxxl },
+    tabletLandscape: { alignItems: 'center', paddingBottom: spacing.xxxl },
     column: { flex: 1, maxWidth: 440, gap: spacing.xxl },
-    centered: { maxWidth: sizes.dialogWidth, justifyContent: 'center', gap: spacing.xxl },
+    tabletPortrait: { maxWidth: sizes.dialogWidth, justifyContent: 'center', gap: spacing.xxl },
 });
