@@ -26,6 +26,17 @@ test('subscriber', async ({ page, openApp, captureScreen }) => {
     await captureScreen('settings-night', { scrollTarget: startButton });
 });
 
+test('slider during a drag', async ({ page, openApp, captureScreen }) => {
+    await openApp(buildProOptions());
+    const slider = page.getByRole('slider', { name: 'Dim level' });
+    await slider.hover();
+    const { x, y, width, height } = await slider.boundingBox();
+    await page.mouse.down();
+    await page.mouse.move(x + width / 3, y + height / 2, { steps: 5 });
+    await expect(page.getByRole('img', { name: 'dimmed by 30%' })).toBeVisible();
+    await captureScreen('settings-dragging');
+});
+
 test('equal night times', async ({ page, openApp, captureScreen }) => {
     await openApp(buildProOptions({ nightEnabled: true }));
     await page.getByRole('button', { name: 'Night starts' }).click();

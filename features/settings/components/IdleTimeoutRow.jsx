@@ -1,10 +1,9 @@
-import DurationPicker from '../../../components/DurationPicker';
 import Note from '../../../components/Note';
-import Row from '../../../components/Row';
 import { IDLE_SEC_RANGE } from '../../../constants/limits';
 import useServices from '../../../hooks/useServices';
 import { formatDuration } from '../../../utils/formatting';
 import useEffectiveConfig from '../../subscription/hooks/useEffectiveConfig';
+import DurationRow from './DurationRow';
 
 const IDLE_PRESETS_SEC = [30, 60, 120, 300, 600];
 
@@ -19,22 +18,18 @@ export default function IdleTimeoutRow() {
     const activeDashboard = dashboards.find(({ id }) => id === settings.activeDashboardId);
 
     return (
-        <Row
+        <DurationRow
             icon="clock"
             title="Dim after"
             subtitle="Time since the last touch"
-            value={formatDuration(settings.idleSec)}
+            value={settings.idleSec}
+            presets={IDLE_PRESETS_SEC}
+            range={IDLE_SEC_RANGE}
+            onChange={(idleSec) => updateSettings({ idleSec })}
         >
-            <DurationPicker
-                label="Dim after"
-                value={settings.idleSec}
-                presets={IDLE_PRESETS_SEC}
-                range={IDLE_SEC_RANGE}
-                onChange={(idleSec) => updateSettings({ idleSec })}
-            />
             {activeDashboard?.idleSecondsOverride ? (
                 <Note icon="info" text={describeOverride(activeDashboard)} />
             ) : null}
-        </Row>
+        </DurationRow>
     );
 }

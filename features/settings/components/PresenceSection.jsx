@@ -2,18 +2,17 @@ import { openSettings } from 'expo-linking';
 
 import Banner from '../../../components/Banner';
 import ChipGroup from '../../../components/ChipGroup';
-import DurationPicker from '../../../components/DurationPicker';
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
 import SwitchRow from '../../../components/SwitchRow';
 import { AWAY_SEC_RANGE } from '../../../constants/limits';
 import useServices from '../../../hooks/useServices';
-import { formatDuration } from '../../../utils/formatting';
 import PresenceIndicator from '../../proximity/components/PresenceIndicator';
 import useCameraAccess from '../../proximity/hooks/useCameraAccess';
 import useEffectiveConfig from '../../subscription/hooks/useEffectiveConfig';
 import useProGate from '../../subscription/hooks/useProGate';
+import DurationRow from './DurationRow';
 
 const AWAY_PRESETS_SEC = [10, 30, 60];
 const SENSITIVITY_OPTIONS = [
@@ -79,19 +78,14 @@ export default function PresenceSection() {
                     </Row>
                 )}
                 {isEnabled && (
-                    <Row
+                    <DurationRow
                         icon="log-out"
                         title="Dim after leaving"
-                        value={formatDuration(settings.proximityAwaySec)}
-                    >
-                        <DurationPicker
-                            label="Dim after leaving"
-                            value={settings.proximityAwaySec}
-                            presets={AWAY_PRESETS_SEC}
-                            range={AWAY_SEC_RANGE}
-                            onChange={(proximityAwaySec) => updateSettings({ proximityAwaySec })}
-                        />
-                    </Row>
+                        value={settings.proximityAwaySec}
+                        presets={AWAY_PRESETS_SEC}
+                        range={AWAY_SEC_RANGE}
+                        onChange={(proximityAwaySec) => updateSettings({ proximityAwaySec })}
+                    />
                 )}
             </RowGroup>
         </Section>
