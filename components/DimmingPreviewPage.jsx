@@ -1,5 +1,5 @@
+import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
 import { colors, radii, spacing } from '../constants/theme';
 import useLayoutMetrics from '../hooks/useLayoutMetrics';
@@ -12,8 +12,6 @@ const TILES = [
     { icon: 'droplet', color: colors.active, reading: '46%' },
     { icon: 'zap', color: colors.error, reading: '412 W' },
 ];
-const CHART_LINE =
-    'M0 58C36 56 48 30 82 30S128 50 162 50 228 18 268 18 320 42 354 42 388 32 400 26';
 
 /** The picture of a light dashboard under DimmingPreview's overlay. */
 export default function DimmingPreviewPage() {
@@ -36,10 +34,12 @@ export default function DimmingPreviewPage() {
                 ))}
             </View>
             <View style={styles.widget}>
-                <Svg width="100%" height="100%" viewBox="0 0 400 80" preserveAspectRatio="none">
-                    <Path d={`${CHART_LINE}V80H0Z`} fill={colors.selectedFill} />
-                    <Path d={CHART_LINE} fill="none" stroke={colors.accent} strokeWidth={2.5} />
-                </Svg>
+                <Image
+                    source={require('../assets/preview-chart.svg')}
+                    contentFit="fill"
+                    style={StyleSheet.absoluteFill}
+                    alt=""
+                />
             </View>
         </View>
     );
