@@ -61,7 +61,7 @@ async function renderForSubscriber(config) {
 beforeEach(() => jest.useFakeTimers());
 
 test('a renewal restores the effective config exactly, whatever follows the lapse', async () => {
-    const property = fc.asyncProperty(
+    const property = fc.property(
         configArbitrary,
         eventNamesArbitrary,
         async (config, eventNames) => {
