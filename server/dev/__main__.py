@@ -34,6 +34,8 @@ def run_dev_hub(isolated: bool) -> None:
             hub_url = _start_services(stack, isolated)
         except psycopg.Error as error:
             _exit_with_hint("start PostgreSQL or set DATABASE_URL", error)
+        except ConnectionError:
+            sys.exit("gunicorn stopped during startup")
         except OSError as error:
             _exit_with_hint(f"free port {DEFAULT_PORT} and check DUSKPANEL_DEV_HOST", error)
         # dev/hub/devHub.mjs waits for this line.

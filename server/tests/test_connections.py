@@ -3,9 +3,11 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import update
 
-from duskpanel_hub.extensions import db
+from duskpanel_hub.extensions import db, socketio
 from duskpanel_hub.monitor import run_check
 from duskpanel_hub.panels.models import Panel
+from duskpanel_hub.realtime import OWNER_NAMESPACE, get_local_socket_ids
+from tests.helpers import dump_database
 
 
 def set_socket_id(socket_id):
@@ -36,6 +38,15 @@ def test_new_connection_replaces_previous_one(owner, panel):
     sockets = [panel.connect(), panel.connect()]
     assert [socket.is_connected() for socket in sockets] == [False, True]
     assert owner.get(panel.path).json["isOnline"]
+
+
+def test_disconnect_during_publication_is_stored(owner, panel, run_in_app, monkeypatch):
+    # Engine.IO closes a socket with an overdue ping from inside `emit`.
+    socket = owner.connect()
+    (socket_id,) = get_local_socket_ids(OWNER_NAMESPACE)
+    monkeypatch.setattr(socketio, "emit", lambda *args, **kwargs: socket.disconnect())
+    assert owner.patch(panel.path, {"name": "Pantry"}).status_code == 200
+    assert socket_id not in run_in_app(dump_database)
 
 
 def test_idle_connected_panel_stays_online(owner, panel, run_in_app, advance_clock):

@@ -5,7 +5,7 @@ from typing import Any, ClassVar
 from uuid import UUID
 
 import flask_socketio
-from flask import request, session
+from flask import current_app, request, session
 from marshmallow import ValidationError
 
 from duskpanel_hub.accounts.models import AccessToken, TokenKind
@@ -57,9 +57,12 @@ class AuthenticatedNamespace(flask_socketio.Namespace):
         if token_id is None:
             return
         try:
-            detach_socket(token_id, get_socket_id())
-            self.unregister_connection(token_id)
-            db.session.commit()
+            # A new context has its own database session. An `emit` to a dead socket runs this
+            # handler inside the emitting request, possibly while that one is committing.
+            with current_app.app_context():
+                detach_socket(token_id, get_socket_id())
+                self.unregister_connection(token_id)
+                db.session.commit()
         except DATABASE_OUTAGE_ERRORS as error:
             # A panel's lease expires instead.
             logger.error("Disconnect not stored: %s", summarize_error(error))
