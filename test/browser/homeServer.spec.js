@@ -1,7 +1,11 @@
 import { buildHomeService, TOKEN_PATTERN } from '../helpers/homeServerFixtures';
-import { expect, getLoginFrame, submitLogin, test } from '../helpers/homeServerPlaywright';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+import {
+    expect,
+    getLoginFrame,
+    pressButton,
+    submitLogin,
+    test,
+} from '../helpers/homeServerPlaywright';
 
 async function expectSignedInDashboard(page) {
     const dashboardFrame = page.locator('iframe').first().contentFrame();

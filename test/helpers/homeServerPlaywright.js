@@ -14,6 +14,8 @@ export const test = baseTest.extend({
     },
 });
 
+export const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
 export const getLoginFrame = (page) => page.getByTitle('Home Assistant login').contentFrame();
 
 export async function submitLogin(page, password = testLogins.homeAssistant.password) {

@@ -4,11 +4,10 @@ import {
     buildHomeService,
     HOME_SERVER_URL,
 } from '../helpers/homeServerFixtures';
-import { getLoginFrame, submitLogin, test } from '../helpers/homeServerPlaywright';
+import { getLoginFrame, pressButton, submitLogin, test } from '../helpers/homeServerPlaywright';
 
 const LONGEST_SERVER_URL = new URL(LONGEST_DASHBOARD.url).origin;
 
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const buildOptions = (discovery) => ({ route: '/home-server', fakes: { discovery } });
 
 async function openServerList({ page, openApp }, services) {
@@ -114,4 +113,26 @@ test('dashboard limit', async ({ page, openApp, captureScreen }) => {
     await openApp({ route: '/home-server', config: { dashboards: [ENERGY] } });
     await page.getByText('No room for another dashboard').waitFor();
     await captureScreen('home-server-limit');
+});
+
+test('a server that is signed in already', async ({
+    page,
+    openApp,
+    homeServer,
+    previewUrl,
+    captureScreen,
+}) => {
+    await openApp({
+        ...buildOptions({ services: [buildHomeService('Home', homeServer.url)] }),
+        isPro: true,
+    });
+    await page.getByRole('radio').waitFor();
+    await pressButton(page, 'Sign in');
+    await submitLogin(page);
+    await pressButton(page, 'Add dashboard');
+    await page.waitForURL(previewUrl);
+
+    await page.goto(`${previewUrl}/home-server`);
+    await page.getByText('Found on your network').waitFor();
+    await captureScreen('home-server-signed-in');
 });

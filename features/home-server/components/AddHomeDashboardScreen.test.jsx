@@ -136,6 +136,15 @@ test('a failed dashboard list offers the default dashboard until a retry succeed
     expect(screen.getAllByRole('radio')).toHaveLength(4);
 });
 
+test('a sign-in that ends in the picker leads back to the server list', async () => {
+    const app = await openPicker({ failure: 'webSocketBlocked' });
+    app.homeServer.revokeAllTokens();
+    await act(() => app.appLifecycle.setIsForeground(true));
+    await pressButton('Try again');
+    await pressButton('Go back');
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
 test.each([
     ['free', false, [ENERGY]],
     ['paid', true, FIVE_DASHBOARDS],

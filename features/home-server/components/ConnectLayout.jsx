@@ -51,11 +51,7 @@ export default function ConnectLayout({
                 </View>
             )}
             <View
-                style={[
-                    styles.block,
-                    !hasEmblem && styles.fullHeight,
-                    isLandscape && styles.column,
-                ]}
+                style={[styles.block, !hasEmblem && styles.stretched, isLandscape && styles.column]}
             >
                 {children}
                 {isLandscape && isTablet && <View style={styles.actions}>{actions}</View>}
@@ -72,7 +68,7 @@ const styles = StyleSheet.create({
     columns: { flexDirection: 'row', justifyContent: 'space-evenly' },
     column: { flex: 1 },
     block: { width: '100%', maxWidth: sizes.dialogWidth, alignSelf: 'center', gap: spacing.xl },
-    fullHeight: { flexGrow: 1 },
+    stretched: { flexGrow: 1, alignSelf: 'stretch', maxWidth: '100%' },
     introduction: { alignItems: 'center', paddingVertical: spacing.sm },
     texts: { maxWidth: '100%', gap: spacing.sm, paddingHorizontal: spacing.xxl },
     actions: { gap: spacing.md, paddingTop: spacing.sm },

@@ -11,6 +11,7 @@ import { dashboardSchema } from '../../../utils/configSchema';
 import { getUrlHost } from '../../../utils/httpUrl';
 import useDashboardOptions from '../hooks/useDashboardOptions';
 import { DEFAULT_DASHBOARD } from '../utils/dashboardOptions';
+import { describeHomeServerError } from '../utils/errorText';
 import ConnectLayout from './ConnectLayout';
 import DashboardOptionList from './DashboardOptionList';
 
@@ -18,7 +19,7 @@ const formSchema = dashboardSchema.pick({ name: true });
 
 /** The second step: choose one of the server's dashboards or views, name it and save. */
 export default function DashboardPickerScreen({ serverUrl, onSave, onBack }) {
-    const { data: options, isError, isFetching, refetch } = useDashboardOptions(serverUrl);
+    const { data: options, error, isFetching, refetch } = useDashboardOptions(serverUrl);
     const [selection, setSelection] = useState(DEFAULT_DASHBOARD);
     const { control, formState, getValues, handleSubmit, setValue } = useForm({
         resolver: zodResolver(formSchema),
@@ -52,7 +53,15 @@ export default function DashboardPickerScreen({ serverUrl, onSave, onBack }) {
                 <StatusMessage isLoading title="Loading your dashboards…" />
             ) : (
                 <>
-                    {isError && (
+                    {error?.needsSignIn && (
+                        <Banner
+                            tone="error"
+                            message={describeHomeServerError(error)}
+                            actionLabel="Go back"
+                            onAction={onBack}
+                        />
+                    )}
+                    {error && !error.needsSignIn && (
                         <Banner
                             message="Couldn’t list your other dashboards. If Home Assistant is behind a reverse proxy, allow WebSockets there."
                             actionLabel="Try again"
