@@ -31,9 +31,7 @@ export default function AccessSection() {
                 <SwitchRow
                     icon="lock"
                     title="Settings PIN"
-                    subtitle={
-                        hasPin ? 'Asked each time Settings opens' : 'Keeps guests out of Settings'
-                    }
+                    subtitle={hasPin ? 'Needed to open Settings' : 'Keeps guests out of Settings'}
                     isOn={hasPin}
                     onChange={(isOn) => (isOn ? openPinSetup() : setIsConfirmingRemoval(true))}
                 />

@@ -33,7 +33,7 @@ export default function ExportSheet({ onClose }) {
                         icon="file-text"
                         tone="warning"
                         title="In the file"
-                        subtitle="Settings, page scripts and full addresses, with any keys written in them"
+                        subtitle="Settings, page scripts and full addresses, with any keys in them"
                     />
                     <Row
                         icon="shield"

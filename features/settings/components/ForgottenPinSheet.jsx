@@ -37,8 +37,8 @@ export default function ForgottenPinSheet({ onClose }) {
         <Sheet title="Forgot your PIN?" onClose={onClose}>
             <AppText variant="paragraph">
                 {canUsePasscode
-                    ? 'Remove it with this device’s passcode or your recovery code. Your setup stays as it is.'
-                    : 'Remove it with the recovery code you saved when you set it. Your setup stays as it is.'}
+                    ? 'Remove it with this device’s passcode or your recovery code. Your setup is kept.'
+                    : 'Remove it with the recovery code you saved when you set it. Your setup is kept.'}
             </AppText>
             {canUsePasscode && (
                 <Button label="Use device passcode" icon="unlock" onPress={authenticateOwner} />

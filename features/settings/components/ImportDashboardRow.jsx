@@ -18,8 +18,9 @@ export default function ImportDashboardRow({
 }) {
     const needsSignIn = useNeedsSignInAfterImport(dashboard, hasAddressLogin);
     const isKept = kind !== 'removed';
+    const detail = kind === 'changed' ? `Differs in: ${changedLabels.join(', ')}` : null;
     return (
-        <DashboardDetailRow dashboard={dashboard} detail={changedLabels.join(' · ')}>
+        <DashboardDetailRow dashboard={dashboard} detail={detail}>
             <Badge {...BADGES_BY_KIND[kind]} />
             {isLocked && <Badge label="Locked" tone="neutral" />}
             {isKept && needsSignIn && <Badge label="Needs sign-in" tone="warning" />}

@@ -53,7 +53,7 @@ export default function ImportSettingsSection({ currentConfig, nextConfig }) {
         <Section label="Settings">
             <RowGroup>
                 {changes.length === 0 && (
-                    <Row icon="check" tone="active" title="No settings change" />
+                    <Row icon="check" tone="active" title="Settings stay the same" />
                 )}
                 {changes.map(({ field, ...change }) => (
                     <SettingChangeRow

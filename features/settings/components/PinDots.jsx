@@ -46,7 +46,7 @@ export default function PinDots({ digitCount, hasError, rejectionCount }) {
 }
 
 const styles = StyleSheet.create({
-    dots: { flexDirection: 'row', gap: spacing.xl, paddingVertical: spacing.lg },
+    dots: { flexDirection: 'row', gap: spacing.xl, paddingVertical: spacing.md },
     dot: {
         width: DOT_SIZE,
         height: DOT_SIZE,

@@ -12,7 +12,7 @@ import PinKeypad from './PinKeypad';
 const COMPACT_WINDOW_HEIGHT = 780;
 const KEY_SIZES = { compact: 60, phone: 72, tablet: 88 };
 
-/** A prompt and a keypad. `onSubmit(pin)` runs on the last digit, and resolves false to reject it. */
+/** A prompt and a keypad. The last digit calls `onSubmit(pin)`, which resolves false to reject. */
 export default function PinEntry({ icon, title, message, error, disabled, action, onSubmit }) {
     const { isLandscape, isTablet } = useLayoutMetrics();
     const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT && !isTablet;
@@ -76,5 +76,5 @@ export default function PinEntry({ icon, title, message, error, disabled, action
 const styles = StyleSheet.create({
     entry: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
     sideBySide: { flexDirection: 'row', gap: 2 * spacing.xxxl },
-    prompt: { flexShrink: 1, width: '100%', maxWidth: 360, alignItems: 'center', gap: spacing.sm },
+    prompt: { flexShrink: 1, width: '100%', maxWidth: 360, alignItems: 'center', gap: spacing.md },
 });

@@ -13,7 +13,7 @@ const CHOOSE_PROMPT = {
 };
 const PROMPTS_BY_STEP = {
     choose: CHOOSE_PROMPT,
-    mismatch: { ...CHOOSE_PROMPT, error: 'Those didn’t match. Start again.' },
+    mismatch: { ...CHOOSE_PROMPT, error: 'The PINs didn’t match.' },
     confirm: { title: 'Enter it again', message: 'Just to be sure it’s right.' },
 };
 

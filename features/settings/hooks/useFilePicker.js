@@ -10,8 +10,9 @@ async function pickExportFile({ debugLog, files }) {
         const file = await files.pickFile();
         if (!file) return null;
         // The size is checked first, because reading a video would exhaust the app's memory.
-        if (file.byteCount > MAX_EXPORT_FILE_BYTES)
+        if (file.byteCount > MAX_EXPORT_FILE_BYTES) {
             return { name: file.name, error: FILE_ERRORS.tooLarge };
+        }
         return { name: file.name, text: await file.readText() };
     } catch (error) {
         debugLog.logError('Import', error);

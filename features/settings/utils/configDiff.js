@@ -1,5 +1,6 @@
 import { FIELD_LABELS } from '../../../utils/exportFileLabels';
 import { formatDuration, formatPercent } from '../../../utils/formatting';
+import { findTintPreset, formatHexColor } from './tint';
 
 const formatSwitch = (isOn) => (isOn ? 'On' : 'Off');
 const formatTimeOfDay = (timeText, { formatClockTime }) => formatClockTime(timeText);
@@ -32,7 +33,7 @@ const FIELD_FORMATTERS = {
     proximityEnabled: formatSwitch,
     proximityAwaySec: formatDuration,
     proximitySensitivity: (level) => level[0].toUpperCase() + level.slice(1),
-    overlayColor: (color) => color.toUpperCase(),
+    overlayColor: (color) => findTintPreset(color)?.name ?? formatHexColor(color),
     enabled: formatSwitch,
     entries: formatCycleEntries,
     dimMode: (dimMode) => (dimMode === 'applyAcrossCycle' ? 'Dim as usual' : 'Stay bright'),
