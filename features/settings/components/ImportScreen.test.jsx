@@ -2,13 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { ENERGY, HOMELAB, KITCHEN } from '../../../test/helpers/configFixtures';
 import { buildExportFileText } from '../../../test/helpers/exportFileFixtures';
+import { renderWithHomeServer } from '../../../test/helpers/homeServerDriver';
+import { buildHomeDashboard } from '../../../test/helpers/homeServerFixtures';
 import {
     advanceTime,
     createTestServices,
     pressButton,
     renderApp,
 } from '../../../test/helpers/renderApp';
-import { getCredentialRef } from '../../home-server/utils/credentialRef';
 
 const HOMELAB_WITH_LOGIN = { ...HOMELAB, url: 'http://viewer:hunter2@nas.local:3000/' };
 const ENERGY_WITH_LOGIN = { ...ENERGY, url: 'http://viewer:secret@grafana.local/' };
@@ -104,12 +105,21 @@ describe('review', () => {
     });
 
     test.each([
-        ['credentialRef', getCredentialRef('http://homeassistant.local:8123')],
+        ['credentialRef', buildHomeDashboard().credentialRef],
         ['basicLoginRef', 'other-device'],
     ])('marks a dashboard whose %s is not in the keychain', async (field, reference) => {
         await reviewFile({ dashboards: [{ ...KITCHEN, [field]: reference }, ENERGY] });
         expect(getDashboardRow(KITCHEN)).toHaveTextContent(/Needs sign-in/);
         expect(getDashboardRow(ENERGY)).not.toHaveTextContent(/Needs sign-in/);
+    });
+
+    test('does not mark a dashboard of a home server that is signed in', async () => {
+        const config = { dashboards: [buildHomeDashboard()] };
+        const app = await renderWithHomeServer({ route: '/import', config, credential: {} });
+        const hallway = buildHomeDashboard({ id: 'hallway', path: '/hallway' });
+        app.files.setPickedFile('setup.json', buildExportFileText({ dashboards: [hallway] }));
+        await pressButton('Choose a file');
+        expect(getDashboardRow(hallway)).not.toHaveTextContent(/Needs sign-in/);
     });
 
     test('does not mark a dashboard whose address brings its login', async () => {
