@@ -10,7 +10,8 @@ export const PULL_TRIGGER_DISTANCE = 110;
 
 export const LOAD_TIMEOUT_MS = 30_000;
 export const LOAD_SETTLE_MS = 1000;
-export const RETRY_DELAY_MS = 30_000;
+// Leaves a second for the load, so that a page is back within 30 s of its server.
+export const RETRY_DELAY_MS = 29_000;
 export const OFFLINE_GRACE_MS = 5000;
 
 export const CRASH_BACKOFF = { initialMs: 1000, maxMs: 240_000 };

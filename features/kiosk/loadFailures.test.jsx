@@ -78,7 +78,7 @@ test('the error card counts down to the next retry', async () => {
 
     await advanceTime(5500);
 
-    expect(screen.getByText('Trying again in 24 s')).toBeVisible();
+    expect(screen.getByText('Trying again in 23 s')).toBeVisible();
 });
 
 test('Retry requests the page at once', async () => {

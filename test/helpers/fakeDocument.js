@@ -21,9 +21,18 @@ export function createFakeDocument({ url, contentType, onMessage }) {
     });
     Object.assign(window, { window, top: window });
 
+    // The heartbeat script runs half a million times in the simulation, so it is compiled once.
+    const compiledScripts = new Map();
+    function runScript(script = '') {
+        if (!compiledScripts.has(script)) {
+            compiledScripts.set(script, vm.compileFunction(script, [], { parsingContext: window }));
+        }
+        compiledScripts.get(script)();
+    }
+
     return {
         window,
-        runScript: (script) => script && vm.runInContext(script, window),
+        runScript,
         dispatchEvent(type, event = {}) {
             const matches = listeners.filter((entry) => entry.type === type);
             for (const { listener } of matches) listener({ type, isTrusted: true, ...event });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import usePageScript from '../hooks/usePageScript';
@@ -13,7 +14,7 @@ import RetryStatus from './RetryStatus';
 const OFFLINE_ERROR = { code: 'offline' };
 
 /** One dashboard: its web view, and whatever covers it while it is loading or failing. */
-export default function DashboardPage({ dashboard, isVisible, isOffline }) {
+function DashboardPage({ dashboard, isVisible, isOffline }) {
     const [status, dispatch] = usePageStatus(dashboard, isVisible);
     const pageScript = usePageScript(dashboard);
     const error = isOffline ? OFFLINE_ERROR : status.error;
@@ -56,3 +57,6 @@ export default function DashboardPage({ dashboard, isVisible, isOffline }) {
         </>
     );
 }
+
+// The stack renders on a status change of any page.
+export default memo(DashboardPage);
