@@ -24,7 +24,8 @@ export default function useDashboardForm({ savedDashboard, templateId }) {
     const keepsSavedLogin = values.basicLoginRef !== null && !address.hasOriginChanged;
     const [loginSourceOrigin, setLoginSourceOrigin] = useState(null);
     const hasForeignLogin =
-        Boolean(values.username && address.url) && loginSourceOrigin !== getUrlOrigin(address.url);
+        Boolean(loginSourceOrigin && values.username && address.url) &&
+        loginSourceOrigin !== getUrlOrigin(address.url);
 
     function updateValues(changes) {
         for (const [field, value] of Object.entries(changes)) {
@@ -54,7 +55,7 @@ export default function useDashboardForm({ savedDashboard, templateId }) {
         savedDashboard,
         savedUsername: keepsSavedLogin ? savedLogin?.username : undefined,
         isSavedLoginMissing: keepsSavedLogin && savedLogin === null,
-        /** The origin of the address that an unsaved login came in, once the address has another. */
+        /** The origin that a pasted login came with, if the address has since changed origin. */
         foreignLoginOrigin: hasForeignLogin ? loginSourceOrigin : null,
         updateValues,
         removeLogin,
