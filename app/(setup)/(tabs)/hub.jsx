@@ -1,5 +1,1 @@
-import Screen from '../../../components/Screen';
-
-export default function HubRoute() {
-    return <Screen kind="tab" title="Hub" />;
-}
+export { default } from '../../../features/hub/components/HubScreen';

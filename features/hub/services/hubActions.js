@@ -33,7 +33,7 @@ export function createHubActions({ hubStore, debugLog }) {
 
     /**
      * Removes the session from the keychain before any request, so that an unreachable hub cannot
-     * leave it on a wall. `sendFinalRequests(ownerApi)` runs before the hub revokes it.
+     * leave it on the device. `sendFinalRequests(ownerApi)` runs before the hub revokes it.
      */
     async function endSession(sendFinalRequests) {
         const access = hubStore.getAccess('session');

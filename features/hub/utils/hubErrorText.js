@@ -1,5 +1,7 @@
 import { getUrlHost } from '../../../utils/httpUrl';
 
+const INVALID_CODE_MESSAGE = 'That code is wrong, used or expired. Check it, or get a new one.';
+
 const MESSAGES_BY_CODE = {
     not_a_hub: 'Something answered there, but it isn’t a Duskpanel hub. Check the port and path.',
     redirected:
@@ -7,8 +9,8 @@ const MESSAGES_BY_CODE = {
     keychain_failed: 'Couldn’t save to this device’s keychain. Unlock the device and try again.',
     invalid_credentials: 'That email and password don’t match.',
     wrong_password: 'That isn’t your current password.',
-    invalid_pairing_code: 'That code is wrong, used or expired. Check it, or get a new one.',
-    invalid_reset_code: 'That code is wrong, used or expired. Check it, or get a new one.',
+    invalid_pairing_code: INVALID_CODE_MESSAGE,
+    invalid_reset_code: INVALID_CODE_MESSAGE,
     invalid_token: 'Your session has ended. Sign in again.',
     mail_not_configured:
         'This hub can’t send email. To set a new password, run “flask set-password” on the hub.',

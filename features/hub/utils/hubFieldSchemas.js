@@ -17,7 +17,7 @@ export const hubUrlSchema = addressSchema
 /** The hub limits the names of panels and API tokens as the app does those of dashboards. */
 export const nameSchema = dashboardSchema.shape.name;
 
-// The hub has the last word, and accepts addresses such as owner@localhost that z.email() refuses.
+// The hub validates in full, and accepts addresses such as owner@localhost that z.email() rejects.
 export const emailSchema = z
     .string()
     .trim()

@@ -20,13 +20,15 @@ describe('hubUrlSchema', () => {
         expect(hubUrlSchema.safeParse(text).error.issues[0].message).toMatch(expectedMessage);
     });
 
-    test('is idempotent', () => {
-        const isIdempotent = (url) => {
+    test('is idempotent', async () => {
+        const assertIdempotence = (url) => {
             const { data: hubUrl } = hubUrlSchema.safeParse(url);
             fc.pre(hubUrl !== undefined);
             expect(hubUrlSchema.parse(hubUrl)).toBe(hubUrl);
         };
-        fc.assert(fc.property(fc.webUrl({ withQueryParameters: true }), isIdempotent), { seed: 1 });
+        await fc.assert(fc.property(fc.webUrl({ withQueryParameters: true }), assertIdempotence), {
+            seed: 1,
+        });
     });
 });
 

@@ -17,12 +17,11 @@ export function trackPageErrors(previousCodes, pages, { cycle }) {
 }
 
 /** With proximity on, this omits each field whose changes would show that a person is there. */
-function getActivityFields(kioskStatus, { dashboards, settings, cycle }) {
+function getActivityFields(kioskStatus, { settings, cycle }) {
     if (settings.proximityEnabled) {
         return {
             displayState: null,
-            // Constant while a setup screen opens and closes.
-            isKioskShowing: dashboards.length > 0,
+            isKioskShowing: null,
             // A touch pauses the cycle, so the times of its steps would reveal one.
             visibleDashboardId: cycle.enabled ? null : kioskStatus.visibleDashboardId,
         };

@@ -11,8 +11,8 @@ function getUnusedName(baseName, usedNames) {
 }
 
 /**
- * Returns how a device that restores `backup` joins the hub: in place of the backup's panel if that
- * is offline, and otherwise as a further panel.
+ * Returns how a device that restores `backup` joins the hub: it replaces the backup's panel if
+ * that is offline, and is otherwise added as a further panel.
  *
  * @returns {{ name: string, replacedPanelId: string | null }}
  */

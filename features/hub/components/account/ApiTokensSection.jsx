@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import Button from '../../../../components/Button';
+import IconButton from '../../../../components/IconButton';
 import Note from '../../../../components/Note';
 import Row from '../../../../components/Row';
 import Section from '../../../../components/Section';
@@ -21,7 +21,7 @@ const EMPTY_ROW = {
 export default function ApiTokensSection() {
     const ownerApi = useOwnerApi();
     const formatTime = useInlineTimeFormat();
-    const query = useOwnerQuery(QUERY_KEYS.apiTokens, ownerApi.listApiTokens);
+    const query = useOwnerQuery(QUERY_KEYS.apiTokens, () => ownerApi.listApiTokens());
     const [isCreating, setIsCreating] = useState(false);
     const [tokenToRevoke, setTokenToRevoke] = useState(null);
 
@@ -37,11 +37,9 @@ export default function ApiTokensSection() {
             title={token.name}
             subtitle={token.lastUsedAt ? `Last used ${formatTime(token.lastUsedAt)}` : 'Never used'}
             trailing={
-                <Button
-                    label="Revoke"
-                    accessibilityLabel={`Revoke ${token.name}`}
-                    variant="secondary"
-                    isCompact
+                <IconButton
+                    icon="trash-2"
+                    label={`Revoke ${token.name}`}
                     onPress={() => setTokenToRevoke(token)}
                 />
             }

@@ -7,10 +7,10 @@ import Card from '../../../../components/Card';
 import FormTextField from '../../../../components/FormTextField';
 import Sheet from '../../../../components/Sheet';
 import useInactivityExemption from '../../../../hooks/useInactivityExemption';
+import useClipboardCopy from '../../hooks/useClipboardCopy';
 import useHubForm from '../../hooks/useHubForm';
 import useOwnerApi from '../../hooks/useOwnerApi';
 import { nameSchema } from '../../utils/hubFieldSchemas';
-import CopyButton from '../CopyButton';
 import FormActions from '../FormActions';
 
 const schema = z.object({ name: nameSchema });
@@ -39,6 +39,7 @@ function TokenNameForm({ onCreated }) {
 }
 
 function CreatedToken({ token, onClose }) {
+    const copyControl = useClipboardCopy(token, 'Copy token');
     useInactivityExemption();
     return (
         <>
@@ -48,7 +49,7 @@ function CreatedToken({ token, onClose }) {
             <Card variant="selected">
                 <AppText selectable>{token}</AppText>
             </Card>
-            <CopyButton label="Copy token" text={token} />
+            <Button {...copyControl} />
             <Button label="Done" variant="secondary" onPress={onClose} />
         </>
     );

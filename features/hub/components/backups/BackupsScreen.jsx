@@ -3,6 +3,7 @@ import { useState } from 'react';
 import ChipGroup from '../../../../components/ChipGroup';
 import usePanelsQuery from '../../hooks/usePanelsQuery';
 import StepScreen from '../StepScreen';
+import BackupContentsNote from './BackupContentsNote';
 import BackupRows from './BackupRows';
 
 const SCOPE_OPTIONS = [
@@ -36,6 +37,7 @@ export default function BackupsScreen() {
                 onChange={setLatestOnly}
             />
             <BackupRows filter={{ latestOnly }} describeBackup={describeBackup} />
+            <BackupContentsNote />
         </StepScreen>
     );
 }

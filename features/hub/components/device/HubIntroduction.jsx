@@ -1,76 +1,59 @@
-import { z } from 'zod';
+import { StyleSheet, View } from 'react-native';
 
-import Columns from '../../../../components/Columns';
-import FormTextField from '../../../../components/FormTextField';
+import Card from '../../../../components/Card';
 import Note from '../../../../components/Note';
-import Row from '../../../../components/Row';
-import RowGroup from '../../../../components/RowGroup';
+import RowContent from '../../../../components/RowContent';
 import Section from '../../../../components/Section';
-import { colors } from '../../../../constants/theme';
-import useHub from '../../hooks/useHub';
-import useHubForm from '../../hooks/useHubForm';
-import { hubUrlSchema } from '../../utils/hubFieldSchemas';
-import FormActions from '../FormActions';
+import { colors, spacing } from '../../../../constants/theme';
+import HubAddressForm from './HubAddressForm';
 import HubSummaryCard from './HubSummaryCard';
 
-const schema = z.object({ hubUrl: hubUrlSchema });
+const BENEFITS = [
+    {
+        icon: 'bell',
+        title: 'Know when a panel stops',
+        subtitle: 'Get an alert when it goes offline, its page fails or its battery runs low',
+    },
+    {
+        icon: 'smartphone',
+        title: 'Control it from your phone',
+        subtitle: 'Wake, dim, reload or switch dashboards, by hand or automation',
+    },
+    {
+        icon: 'download-cloud',
+        title: 'Replace it in a minute',
+        subtitle: 'Restore its dashboards and settings onto a new tablet',
+    },
+];
 
 export default function HubIntroduction() {
-    const { hubActions } = useHub();
-    const form = useHubForm({
-        schema,
-        defaultValues: { hubUrl: '' },
-        fallbackFieldName: 'hubUrl',
-        onSubmit: ({ hubUrl }) => hubActions.connectHub(hubUrl),
-    });
-
     return (
-        <Columns
-            start={
-                <HubSummaryCard
-                    title="All your panels in one place"
-                    message="A hub is a small server that you run at home. It’s free and optional: this panel works fully without one."
+        <>
+            <HubSummaryCard
+                title="All your panels in one place"
+                message="A hub is a small, free server that you run at home. It’s optional: this panel does everything else without one."
+            >
+                <HubAddressForm />
+            </HubSummaryCard>
+            <Section label="What a hub adds">
+                <View style={styles.benefits}>
+                    {BENEFITS.map((benefit) => (
+                        <Card key={benefit.title} style={styles.benefit}>
+                            <RowContent {...benefit} />
+                        </Card>
+                    ))}
+                </View>
+                <Note
+                    icon="shield"
+                    iconColor={colors.active}
+                    text="Dashboard logins, the camera and presence never reach the hub."
                 />
-            }
-            end={
-                <>
-                    <FormTextField
-                        control={form.control}
-                        name="hubUrl"
-                        label="Hub address"
-                        kind="address"
-                        icon="server"
-                        placeholder="hub.local:8700"
-                        returnKeyType="go"
-                        onSubmitEditing={form.submitForm}
-                    />
-                    <FormActions form={form} label="Continue" />
-                    <Section label="What a hub adds">
-                        <RowGroup>
-                            <Row
-                                icon="bell"
-                                title="Know when a panel stops"
-                                subtitle="Offline, a failing page or a low battery"
-                            />
-                            <Row
-                                icon="smartphone"
-                                title="Control it from your phone"
-                                subtitle="Wake, dim, reload or switch dashboards"
-                            />
-                            <Row
-                                icon="download-cloud"
-                                title="Replace a tablet in a minute"
-                                subtitle="Restore its setup from a backup"
-                            />
-                        </RowGroup>
-                        <Note
-                            icon="shield"
-                            iconColor={colors.active}
-                            text="Dashboard sign-ins, the camera and presence never reach the hub."
-                        />
-                    </Section>
-                </>
-            }
-        />
+            </Section>
+        </>
     );
 }
+
+const styles = StyleSheet.create({
+    benefits: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+    benefit: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+});

@@ -10,26 +10,20 @@ import HubDiagram from './HubDiagram';
 /** The state of this device's link to a hub. `tone` colours both the `badge` and the link. */
 export default function HubSummaryCard({ tone, badge, title, message, children }) {
     const { isTablet, isLandscape } = useLayoutMetrics();
+    const textProps = { isCentered: !isLandscape, style: styles.text };
     return (
-        <Card style={[styles.card, isTablet && styles.tabletCard]}>
-            {(isTablet || !isLandscape) && (
-                <HubDiagram height={isTablet ? 170 : 96} panelLinkTone={tone} />
-            )}
-            <View style={styles.texts}>
+        <Card
+            style={[styles.card, isTablet && styles.tabletCard, isLandscape && styles.sideBySide]}
+        >
+            <View style={styles.column}>
+                <HubDiagram height={isTablet ? 176 : 100} panelLinkTone={tone} />
+            </View>
+            <View style={[styles.column, styles.texts, !isLandscape && styles.centered]}>
                 {badge ? <Badge label={badge} tone={tone} /> : null}
-                <AppText
-                    variant={isTablet ? 'headline' : 'heading'}
-                    role="heading"
-                    isCentered
-                    style={styles.text}
-                >
+                <AppText variant={isTablet ? 'headline' : 'heading'} role="heading" {...textProps}>
                     {title}
                 </AppText>
-                <AppText
-                    variant={isTablet ? 'paragraph' : 'secondary'}
-                    isCentered
-                    style={styles.text}
-                >
+                <AppText variant={isTablet ? 'paragraph' : 'secondary'} {...textProps}>
                     {message}
                 </AppText>
                 {children}
@@ -39,8 +33,11 @@ export default function HubSummaryCard({ tone, badge, title, message, children }
 }
 
 const styles = StyleSheet.create({
-    card: { gap: spacing.md },
-    tabletCard: { gap: spacing.xxl, paddingHorizontal: spacing.xxl, paddingVertical: spacing.xxxl },
-    texts: { alignItems: 'center', gap: spacing.sm },
-    text: { width: '100%', maxWidth: sizes.dialogWidth },
+    card: { alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+    tabletCard: { gap: spacing.xxxl, padding: spacing.xxxl },
+    sideBySide: { flexDirection: 'row' },
+    column: { flexShrink: 1, width: '100%', maxWidth: sizes.dialogWidth },
+    texts: { alignItems: 'flex-start', gap: spacing.sm },
+    centered: { alignItems: 'center' },
+    text: { width: '100%' },
 });

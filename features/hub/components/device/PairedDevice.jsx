@@ -31,14 +31,9 @@ export default function PairedDevice() {
     const name = useHubState((state) => state.pairing?.name);
     const panelConnection = useHubState((state) => state.panelConnection);
     return (
-        <Columns
-            start={<HubSummaryCard title={name} {...describeConnection(panelConnection, hubUrl)} />}
-            end={
-                <>
-                    <DeviceSection />
-                    <OwnerSection />
-                </>
-            }
-        />
+        <>
+            <HubSummaryCard title={name} {...describeConnection(panelConnection, hubUrl)} />
+            <Columns start={<DeviceSection />} end={<OwnerSection />} />
+        </>
     );
 }

@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import Button from '../../../../components/Button';
-import Columns from '../../../../components/Columns';
 import Row from '../../../../components/Row';
 import RowGroup from '../../../../components/RowGroup';
 import Section from '../../../../components/Section';
@@ -39,29 +38,23 @@ export default function PairingCode() {
     }
     if (!data) return <StatusMessage isLoading title="Getting a code…" />;
     return (
-        <Columns
-            start={
-                <Section label="Pairing code">
-                    <PairingCodeCard {...data} requestedAt={submittedAt} onRenew={requestCode} />
-                </Section>
-            }
-            end={
-                <Section label="On the wall tablet">
-                    <RowGroup>
-                        <Row
-                            icon="server"
-                            title="Open the Hub tab"
-                            subtitle="Hold three fingers on its dashboard to reach the tabs"
-                        />
-                        <Row icon="globe" title="Enter this hub’s address" subtitle={hubUrl} />
-                        <Row
-                            icon="link"
-                            title="Tap “Pair this panel”"
-                            subtitle="Type the code and give the panel a name"
-                        />
-                    </RowGroup>
-                </Section>
-            }
-        />
+        <>
+            <PairingCodeCard {...data} requestedAt={submittedAt} onRenew={requestCode} />
+            <Section label="On the wall tablet">
+                <RowGroup>
+                    <Row
+                        icon="server"
+                        title="Open the Hub tab"
+                        subtitle="Hold three fingers on its dashboard"
+                    />
+                    <Row icon="globe" title="Enter this hub’s address" subtitle={hubUrl} />
+                    <Row
+                        icon="link"
+                        title="Tap “Pair this panel”"
+                        subtitle="Type the code and choose a name"
+                    />
+                </RowGroup>
+            </Section>
+        </>
     );
 }

@@ -5,7 +5,7 @@ import AppText from '../../../../components/AppText';
 import Button from '../../../../components/Button';
 import Card from '../../../../components/Card';
 import StatusMessage from '../../../../components/StatusMessage';
-import { colors, gradients, radii, sizes, spacing } from '../../../../constants/theme';
+import { colors, gradients, radii, spacing } from '../../../../constants/theme';
 import useCountdown from '../../../../hooks/useCountdown';
 import useInactivityExemption from '../../../../hooks/useInactivityExemption';
 import useLayoutMetrics from '../../../../hooks/useLayoutMetrics';
@@ -31,12 +31,12 @@ export default function PairingCodeCard({ code, expiresInSeconds, requestedAt, o
     return (
         <Card variant="selected" style={styles.card}>
             <AppText
-                variant="title"
+                variant={isTablet ? 'display' : 'title'}
                 selectable
                 isCentered
                 aria-label={`Pairing code ${[...code].join(' ')}`}
                 maxFontSizeMultiplier={1}
-                style={[styles.code, isTablet && styles.tabletCode]}
+                style={styles.code}
             >
                 {code}
             </AppText>
@@ -59,10 +59,8 @@ export default function PairingCodeCard({ code, expiresInSeconds, requestedAt, o
 const styles = StyleSheet.create({
     card: { alignItems: 'center', gap: spacing.xl, paddingVertical: spacing.xxxl },
     code: { letterSpacing: 2 },
-    tabletCode: { fontSize: 52, lineHeight: 64, letterSpacing: 4 },
     track: {
         width: '70%',
-        maxWidth: sizes.dialogWidth,
         height: 6,
         borderRadius: radii.pill,
         backgroundColor: colors.controlFill,

@@ -57,6 +57,6 @@ export default function PanelCard({ panel, title, onPress }) {
 const styles = StyleSheet.create({
     card: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.lg },
     state: { gap: spacing.lg },
-    titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-    title: { flex: 1 },
+    titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+    title: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
 });

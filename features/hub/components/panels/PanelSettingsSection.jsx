@@ -6,11 +6,11 @@ import RowGroup from '../../../../components/RowGroup';
 import Section from '../../../../components/Section';
 import SwitchRow from '../../../../components/SwitchRow';
 import useServices from '../../../../hooks/useServices';
+import useClipboardCopy from '../../hooks/useClipboardCopy';
 import useHubMutation from '../../hooks/useHubMutation';
 import useOwnerApi from '../../hooks/useOwnerApi';
 import usePanelActions from '../../hooks/usePanelActions';
 import ConfirmationSheet from '../ConfirmationSheet';
-import CopyButton from '../CopyButton';
 import RenamePanelSheet from './RenamePanelSheet';
 
 export default function PanelSettingsSection({ panel }) {
@@ -20,6 +20,7 @@ export default function PanelSettingsSection({ panel }) {
     const { updatePanel } = usePanelActions(panel.id);
     const [openSheet, setOpenSheet] = useState(null);
     const closeSheet = () => setOpenSheet(null);
+    const copyControl = useClipboardCopy(panel.id, 'Copy panel ID');
     const alertsMutation = useHubMutation({
         mutationFn: (alertsEnabled) => updatePanel({ alertsEnabled }),
     });
@@ -36,18 +37,17 @@ export default function PanelSettingsSection({ panel }) {
                 <SwitchRow
                     icon="bell"
                     title="Alerts"
-                    subtitle="Offline for 2 minutes, a page failing for 5, or battery under 20%"
+                    subtitle="When it’s offline, a page fails or its battery is low"
                     isOn={alertsMutation.isPending ? alertsMutation.variables : panel.alertsEnabled}
                     onChange={alertsMutation.mutate}
                 />
                 <Row icon="edit-2" title="Rename" onPress={() => setOpenSheet('rename')} />
                 <Row
-                    icon="zap"
-                    title="Panel ID"
+                    icon={copyControl.icon}
+                    title={copyControl.label}
                     subtitle="For automations"
-                    trailing={
-                        <CopyButton label="Copy ID" variant="secondary" isCompact text={panel.id} />
-                    }
+                    trailing={null}
+                    onPress={copyControl.onPress}
                 />
                 <Row
                     icon="minus-circle"

@@ -1,12 +1,17 @@
-import Banner from '../../../../components/Banner';
+import Card from '../../../../components/Card';
 import Note from '../../../../components/Note';
+import RowContent from '../../../../components/RowContent';
 import Section from '../../../../components/Section';
 import { describePageError } from '../../../kiosk/utils/pageErrorText';
 import PanelCard from './PanelCard';
 
-function PageErrorBanner({ pageError }) {
+function PageErrorCard({ pageError }) {
     const { icon, summary } = describePageError(pageError);
-    return <Banner tone="error" icon={icon} message={`${pageError.host}: ${summary}`} />;
+    return (
+        <Card>
+            <RowContent icon={icon} tone="error" title={summary} subtitle={pageError.host} />
+        </Card>
+    );
 }
 
 export default function PanelStatusSection({ panel }) {
@@ -14,7 +19,7 @@ export default function PanelStatusSection({ panel }) {
     return (
         <Section label="Status">
             <PanelCard panel={panel} title={panel.isOnline ? 'On screen now' : 'Last on screen'} />
-            {liveStatus?.pageError && <PageErrorBanner pageError={liveStatus.pageError} />}
+            {liveStatus?.pageError && <PageErrorCard pageError={liveStatus.pageError} />}
             {liveStatus?.displayState === null && (
                 <Note
                     icon="eye-off"

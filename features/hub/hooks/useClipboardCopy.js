@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
 
-import Button from '../../../components/Button';
 import useTimeout from '../../../hooks/useTimeout';
 
 const FEEDBACK_MS = 3000;
@@ -10,10 +9,13 @@ const FEEDBACK_BY_STATUS = {
     error: { label: 'Couldn’t copy', icon: 'alert-circle' },
 };
 
-/** Copies `text` and reports the outcome in its own label, because a Sheet would hide a toast. */
-export default function CopyButton({ text, ...buttonProps }) {
+/**
+ * Returns `{ label, icon, onPress }` for a control that copies `text`. The control itself shows the
+ * outcome, because a Sheet would hide a toast.
+ */
+export default function useClipboardCopy(text, label) {
     const { mutate, reset, status } = useMutation({ mutationFn: () => setStringAsync(text) });
     const feedback = FEEDBACK_BY_STATUS[status];
     useTimeout(reset, feedback ? FEEDBACK_MS : null);
-    return <Button icon="copy" {...buttonProps} {...feedback} onPress={mutate} />;
+    return { label, icon: 'copy', ...feedback, onPress: mutate };
 }

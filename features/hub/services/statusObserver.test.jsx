@@ -1,0 +1,133 @@
+import { act } from '@testing-library/react-native';
+
+import { buildCycle, ENERGY, HOMELAB } from '../../../test/helpers/configFixtures';
+import { renderHubApp } from '../../../test/helpers/hubDriver';
+import { PAIRING } from '../../../test/helpers/hubFixtures';
+import {
+    getOverlayOpacity,
+    openSettingsByGesture,
+    touchScreen,
+} from '../../../test/helpers/kioskDriver';
+import { advanceTime, createTestServices } from '../../../test/helpers/renderApp';
+
+const config = { dashboards: [ENERGY, HOMELAB], settings: { idleSec: 15 } };
+
+const renderPanel = (options) => renderHubApp({ route: '/', pairing: PAIRING, config, ...options });
+
+function renderFailingPanel() {
+    const services = createTestServices();
+    services.webViews.setResponder(() => ({ failure: 'unreachable' }));
+    const dashboards = [{ ...ENERGY, url: `${ENERGY.url}?apiKey=secret` }];
+    return renderPanel({ services, config: { dashboards } });
+}
+
+test('reports the complete status', async () => {
+    const app = await renderPanel();
+
+    expect(app.getReportedStatus()).toEqual({
+        displayState: 'awake',
+        isKioskShowing: true,
+        visibleDashboardId: ENERGY.id,
+        pageError: null,
+        batteryPercent: 78,
+        isCharging: true,
+        appVersion: expect.any(String),
+        dashboards: [
+            { id: 'energy', name: 'Energy', templateId: 'graphs', isLocked: false },
+            { id: 'homelab', name: 'Homelab', templateId: 'dash1', isLocked: true },
+        ],
+    });
+});
+
+test('reports the display dimming', async () => {
+    const app = await renderPanel();
+    await advanceTime(17_000, 1000);
+
+    expect(app.getReportedStatus().displayState).toBe('dimmed');
+});
+
+test('reports a battery level that changes without an event', async () => {
+    const app = await renderPanel();
+
+    app.battery.getPowerState = async () => ({ level: 0.574, isCharging: false });
+    await advanceTime(60_000, 10_000);
+
+    expect(app.getReportedStatus()).toMatchObject({ batteryPercent: 57, isCharging: false });
+});
+
+test('reports a page error with its host and no query string', async () => {
+    const app = await renderFailingPanel();
+
+    expect(app.getReportedStatus().pageError).toEqual({
+        code: 'unreachable',
+        host: 'grafana.local:3000',
+    });
+    expect(JSON.stringify(app.hub.socketEvents)).not.toContain('secret');
+});
+
+test('keeps a page error set through retries', async () => {
+    const { hub } = await renderFailingPanel();
+    hub.socketEvents.length = 0;
+
+    await advanceTime(130_000, 1000);
+
+    const errorCodes = hub.getPayloads('status').map((status) => status.pageError?.code);
+    expect(new Set(errorCodes)).toEqual(new Set(['unreachable']));
+});
+
+test('reports the recovery of a crashed page', async () => {
+    const app = await renderPanel();
+
+    await act(() => app.webViews.getView().terminateRenderer());
+    await advanceTime(2000);
+
+    expect(app.hub.getPayloads('page_recovered')).toEqual([{ reason: 'crashed' }]);
+});
+
+describe('with proximity on', () => {
+    function renderProximityPanel(cycle) {
+        const settings = { idleSec: 15, proximityEnabled: true };
+        return renderPanel({
+            services: createTestServices({ isPro: true, camera: { permission: 'granted' } }),
+            config: { ...config, cycle, settings },
+        });
+    }
+
+    test('withholds the display state', async () => {
+        const app = await renderProximityPanel();
+
+        expect(app.getReportedStatus().displayState).toBeNull();
+    });
+
+    test('sends nothing when a face wakes the display', async () => {
+        const { hub, camera } = await renderProximityPanel();
+        hub.socketEvents.length = 0;
+
+        await advanceTime(17_000, 1000);
+        await act(() => camera.setIsFacePresent(true));
+        await advanceTime(1000);
+
+        expect(getOverlayOpacity()).toBe(0);
+        expect(hub.socketEvents).toEqual([]);
+    });
+
+    test('sends nothing when a touch pauses the cycle', async () => {
+        const { hub } = await renderProximityPanel(buildCycle([ENERGY, HOMELAB], [10, 10]));
+        hub.socketEvents.length = 0;
+
+        await touchScreen();
+        await advanceTime(60_000, 1000);
+
+        expect(hub.socketEvents).toEqual([]);
+    });
+
+    test('sends nothing when Settings opens', async () => {
+        const { hub, getPathname } = await renderProximityPanel();
+        hub.socketEvents.length = 0;
+
+        await openSettingsByGesture();
+
+        expect(getPathname()).toBe('/settings');
+        expect(hub.socketEvents).toEqual([]);
+    });
+});
