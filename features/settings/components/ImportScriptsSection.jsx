@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { MONOSPACE_FONT } from '../../../components/monospaceFont';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Note from '../../../components/Note';
@@ -38,7 +39,9 @@ export default function ImportScriptsSection({ dashboards }) {
                     onClose={() => setOpenDashboard(null)}
                 >
                     <Card>
-                        <AppText selectable style={styles.script}>{openDashboard.injectScript}</AppText>
+                        <AppText selectable style={styles.script}>
+                            {openDashboard.injectScript}
+                        </AppText>
                     </Card>
                 </Sheet>
             )}
@@ -47,5 +50,5 @@ export default function ImportScriptsSection({ dashboards }) {
 }
 
 const styles = StyleSheet.create({
-    script: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
+    script: { fontFamily: MONOSPACE_FONT },
 });

@@ -1,5 +1,6 @@
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { MONOSPACE_FONT } from '../../../../components/monospaceFont';
 import AppText from '../../../../components/AppText';
 import Button from '../../../../components/Button';
 import FormTextField from '../../../../components/FormTextField';
@@ -56,7 +57,7 @@ const styles = StyleSheet.create({
         paddingTop: spacing.md,
         paddingBottom: spacing.md,
         verticalAlign: 'top',
-        fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+        fontFamily: MONOSPACE_FONT,
         fontSize: typography.secondary.fontSize,
         lineHeight: typography.chip.lineHeight,
     },
