@@ -43,6 +43,14 @@ test('concurrent updates both apply', async () => {
     expect(getConfig().settings).toMatchObject({ idleSec: 30, fadeMs: 400 });
 });
 
+test('a line break in a name is stored as a space', async () => {
+    const { store, getConfig } = await loadStore();
+
+    await store.saveDashboard({ ...ENERGY, name: 'Solar\r\nenergy\n' });
+
+    expect(getConfig().dashboards[0].name).toBe('Solar energy');
+});
+
 test('deleting the active dashboard activates another', async () => {
     const { store, getConfig } = await loadStoreWithCycle();
 

@@ -34,6 +34,8 @@ export const dashboardSchema = z.object({
     id: identifierSchema.max(64),
     name: z
         .string()
+        // A pasted or imported name can contain line breaks and other control characters.
+        .overwrite((name) => name.replace(/[\0-\x1f]+/g, ' '))
         .trim()
         .min(1, 'Enter a name.')
         .refine(
