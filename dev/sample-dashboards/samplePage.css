@@ -21,7 +21,8 @@ body {
     background: var(--page);
     color: var(--text);
     font:
-        16px/1.4 system-ui,
+        16px/1.4 Inter,
+        system-ui,
         sans-serif;
     user-select: none;
 }
@@ -83,7 +84,8 @@ button {
     gap: 16px;
     color: inherit;
     font:
-        600 18px system-ui,
+        600 18px Inter,
+        system-ui,
         sans-serif;
     text-align: left;
     cursor: pointer;

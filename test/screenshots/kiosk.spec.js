@@ -73,7 +73,7 @@ test('render error', async ({ page, openApp, captureScreen }) => {
         appLifecycle.getIsForeground = () => {
             throw new Error('Injected render failure');
         };
-        appLifecycle.setIsForeground(true);
+        appLifecycle.setIsForeground(false);
     });
     await expect(page.getByText('Something went wrong')).toBeVisible();
     await captureScreen('error-recovery');

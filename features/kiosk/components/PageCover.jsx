@@ -1,11 +1,10 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import Note from '../../../components/Note';
 import { colors, spacing } from '../../../constants/theme';
 import useScreenPadding from '../../../hooks/useScreenPadding';
 
-/** Hides a page that cannot be shown, and reminds the owner how to reach Settings. */
-export default function PageCover({ children }) {
+/** Hides a page that cannot be shown. */
+export default function PageCover({ footer, children }) {
     const padding = useScreenPadding(false);
     return (
         <ScrollView
@@ -18,11 +17,7 @@ export default function PageCover({ children }) {
             ]}
         >
             <View style={styles.center}>{children}</View>
-            <Note
-                icon="sliders"
-                text="For Settings, hold three fingers down, or one in the top right corner"
-                isCentered
-            />
+            {footer}
         </ScrollView>
     );
 }

@@ -5,12 +5,15 @@ import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import IconCircle from '../../../components/IconCircle';
+import Note from '../../../components/Note';
 import { colors, radii, spacing } from '../../../constants/theme';
 import useLayoutMetrics from '../../../hooks/useLayoutMetrics';
 import { getUrlHost } from '../../../utils/httpUrl';
 import { describePageError } from '../utils/pageErrorText';
 import { isRendererError } from '../utils/pageStatus';
 import PageCover from './PageCover';
+
+const SETTINGS_HINT = 'For Settings, hold three fingers down or hold the top right corner';
 
 function getTitle(error, dashboardName) {
     if (error.code === 'signInRequired') return `${dashboardName} is signed out`;
@@ -28,7 +31,7 @@ export default function PageErrorCard({ dashboard, error, onRetry, children }) {
     }
 
     return (
-        <PageCover>
+        <PageCover footer={<Note icon="sliders" text={SETTINGS_HINT} isCentered />}>
             <Card style={[styles.card, { padding: gutter }]}>
                 {(isTablet || !isLandscape) && (
                     <IconCircle name={icon} tone="warning" size={isTablet ? 80 : 64} />
