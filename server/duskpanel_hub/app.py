@@ -27,8 +27,6 @@ def create_app(config: Mapping[str, Any] | None = None) -> Flask:
 
     app = Flask("duskpanel_hub", static_folder=None)
     app.config.from_mapping(config)
-    proxy_count = app.config["TRUSTED_PROXY_COUNT"]
-    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
 
     register_request_log(app)
     db.init_app(app)
@@ -38,6 +36,9 @@ def create_app(config: Mapping[str, Any] | None = None) -> Flask:
     mail.init_app(app)
     register_api(app)
     _register_sockets(app)
+    # Wraps the Socket.IO middleware, whose same-origin check needs the forwarded scheme.
+    proxy_count = app.config["TRUSTED_PROXY_COUNT"]
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
     app.cli.add_command(create_user_command)
     app.cli.add_command(set_password_command)
 

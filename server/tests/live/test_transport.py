@@ -5,6 +5,7 @@ import pytest
 import requests
 import websocket
 
+from dev.processes import run_web_server
 from duskpanel_hub.realtime import OWNER_NAMESPACE, PANEL_NAMESPACE
 from tests.helpers import build_status, wait_until
 
@@ -103,9 +104,12 @@ def test_cross_origin_websocket_is_rejected(hub):
         open_websocket(hub, origin="https://other.example")
 
 
-def test_websocket_origin_behind_tls_proxy_is_accepted(hub):
+def test_websocket_origin_behind_remote_tls_proxy_is_accepted(config, monkeypatch):
+    # By default gunicorn itself honours X-Forwarded-Proto, but only from loopback.
+    monkeypatch.setenv("FORWARDED_ALLOW_IPS", "")
     options = {"host": "hub.example", "header": ["X-Forwarded-Proto: https"]}
-    assert open_websocket(hub, origin="https://hub.example", **options).status == 101
+    with run_web_server(config | {"TRUSTED_PROXY_COUNT": 1}) as hub:
+        assert open_websocket(hub, origin="https://hub.example", **options).status == 101
 
 
 def test_websocket_compression_is_declined(hub):
