@@ -8,12 +8,12 @@ import { createFormSchema, createFormValues, resolveAddress } from '../utils/das
 import useBasicLogin from './useBasicLogin';
 
 /** The state of the editor. Its sheets edit the same form, so closing one loses nothing. */
-export default function useDashboardForm({ savedDashboard, templateId }) {
+export default function useDashboardForm({ savedDashboard, templateId, initialUrl }) {
     const { toasts } = useServices();
     const { control, formState, handleSubmit, setFocus, setValue, trigger } = useForm({
         mode: 'onTouched',
         // A Home Assistant sign-in can change the saved address while the editor is open.
-        values: createFormValues({ savedDashboard, templateId }),
+        values: createFormValues({ savedDashboard, templateId, initialUrl }),
         resetOptions: { keepDirtyValues: true, keepDirty: true },
         resolver: zodResolver(createFormSchema(savedDashboard)),
     });

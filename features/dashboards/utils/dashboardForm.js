@@ -24,12 +24,12 @@ function getTemplateValues(templateId) {
 }
 
 /** Returns the form's values for `savedDashboard`, or without one for a new dashboard. */
-export function createFormValues({ savedDashboard, templateId }) {
+export function createFormValues({ savedDashboard, templateId, initialUrl }) {
     const source = savedDashboard ?? getTemplateValues(templateId);
     return {
         templateId: source.templateId,
         name: source.name,
-        address: source.url ?? '',
+        address: source.url ?? initialUrl ?? '',
         idleSecondsOverride: source.idleSecondsOverride ?? null,
         reloadIntervalSec: source.reloadIntervalSec,
         returnToStartPage: source.returnToStartPage ?? false,

@@ -48,6 +48,11 @@ export default function ServerPickerScreen({ onSignedIn }) {
         setSelection(option);
     }
 
+    function openPlainPageEditor() {
+        const params = { templateId: 'homeauto', serverUrl: signIn.attemptedUrl };
+        router.push({ pathname: '/dashboard-editor', params });
+    }
+
     const submitAddress = handleSubmit(({ candidateUrls }) => {
         Keyboard.dismiss();
         signIn.startSignIn(candidateUrls);
@@ -62,7 +67,7 @@ export default function ServerPickerScreen({ onSignedIn }) {
             signIn={signIn}
             submitLabel={selectedServer?.isSignedIn ? 'Continue' : 'Sign in'}
             onSubmit={selectedServer ? submitServer : submitAddress}
-            onUsePlainPage={() => router.push('/dashboard-editor?templateId=homeauto')}
+            onUsePlainPage={openPlainPageEditor}
         >
             <Section
                 label={discovery.status === 'found' ? 'Found on your network' : 'Your network'}

@@ -118,4 +118,14 @@ describe('server check', () => {
         await pressButton('Use it as a plain page');
         expect(app.getPathname()).toBe('/dashboard-editor');
     });
+
+    test('carries the typed address over to the plain page editor', async () => {
+        await renderWithoutServers();
+        await enterText('Address', 'https://homeassistant.local:8123');
+        await startSignIn();
+        await pressButton('Use it as a plain page');
+        expect(screen.getByLabelText('Address')).toHaveDisplayValue(
+            'https://homeassistant.local:8123',
+        );
+    });
 });

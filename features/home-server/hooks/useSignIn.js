@@ -56,7 +56,7 @@ export default function useSignIn(onSignedIn) {
         else credentialStore.signOutIfUnused(serverUrl);
     }
 
-    const { error, isPending, mutate, reset } = useMutation({
+    const { error, isPending, mutate, reset, variables } = useMutation({
         mutationFn: signIn,
         onError: (signInError) => debugLog.logError(LOG_SOURCE, signInError),
     });
@@ -64,6 +64,7 @@ export default function useSignIn(onSignedIn) {
 
     return {
         startSignIn: (candidateUrls) => !isPending && mutate(candidateUrls),
+        attemptedUrl: variables?.[0],
         isPending,
         loginPrompt,
         error,

@@ -33,13 +33,13 @@ const SHEETS = {
 const SHEET_TEXT_FIELDS = ['injectScript', 'username', 'password'];
 
 /** A `restriction` hides the form but keeps its values, since a lapse can happen during an edit. */
-export default function DashboardEditor({ savedDashboard, templateId, restriction }) {
+export default function DashboardEditor({ savedDashboard, templateId, initialUrl, restriction }) {
     const router = useRouter();
     const { showPanel } = useAppNavigation();
     const { toasts } = useServices();
     const { hasTwoColumns } = useLayoutMetrics();
     const isFirstDashboard = useConfig().dashboards.length === 0;
-    const form = useDashboardForm({ savedDashboard, templateId });
+    const form = useDashboardForm({ savedDashboard, templateId, initialUrl });
     const saveDashboard = useSaveDashboard(savedDashboard);
     const { discardPrompt, allowLeaving } = useUnsavedChanges(form.isDirty);
     const [sheetName, setSheetName] = useState(null);
