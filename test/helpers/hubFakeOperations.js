@@ -17,7 +17,7 @@ function getPage(allItems, { panelId, cursor = Infinity, limit = 30 }) {
 export function createFakeOperations(state) {
     const checkPassword = ({ body }) =>
         body.currentPassword === state.password ? undefined : { errorCode: 'wrong_password' };
-    const getIdentity = () => ({ id: PAIRING.panelId, name: state.ownPanelName });
+    const getIdentity = () => ({ id: fixtures.PAIRED_PANEL_ID, name: state.ownPanelName });
     const acceptRequest = () => undefined;
 
     return {

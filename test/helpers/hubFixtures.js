@@ -10,9 +10,9 @@ export const SAMPLE_TIME = '2026-01-03T17:50:00.000Z';
 export const buildUuid = (number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
 
 export const SESSION = { token: 'test-session-token', email: OWNER_LOGIN.email };
+export const PAIRED_PANEL_ID = buildUuid(99);
 export const PAIRING = {
     token: 'test-panel-token',
-    panelId: buildUuid(99),
     name: 'Bedroom',
     isBackupEnabled: false,
 };

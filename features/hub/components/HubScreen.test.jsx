@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { ENERGY } from '../../../test/helpers/configFixtures';
 import { renderHubApp } from '../../../test/helpers/hubDriver';
-import { HUB_URL, PAIRING } from '../../../test/helpers/hubFixtures';
+import { HUB_URL, PAIRED_PANEL_ID, PAIRING } from '../../../test/helpers/hubFixtures';
 import {
     advanceTime,
     createTestServices,
@@ -81,7 +81,7 @@ describe('when paired', () => {
     test('adopts the name from a panel_renamed event', async () => {
         const app = await renderHubApp({ pairing: PAIRING });
 
-        await app.emitEvent('/panel', 'panel_renamed', { id: PAIRING.panelId, name: 'Loft' });
+        await app.emitEvent('/panel', 'panel_renamed', { id: PAIRED_PANEL_ID, name: 'Loft' });
 
         expect(screen.getByRole('heading', { name: 'Loft' })).toBeOnTheScreen();
     });

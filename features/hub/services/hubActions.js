@@ -27,7 +27,7 @@ export function createHubActions({ hubStore, debugLog }) {
 
     async function redeemPairingCode(hubUrl, { code, name, isBackupEnabled }) {
         const { token, panel } = await createPublicApi(hubUrl).redeemPairingCode({ code, name });
-        const pairing = { token, panelId: panel.id, name: panel.name, isBackupEnabled };
+        const pairing = { token, name: panel.name, isBackupEnabled };
         await saveIssuedToken(hubUrl, { pairing, session: null });
     }
 
@@ -85,7 +85,7 @@ export function createHubActions({ hubStore, debugLog }) {
             });
         },
 
-        /** Always forgets the token. Resolves whether the hub was told. */
+        /** Always deletes the token from the keychain. Resolves whether the hub revoked it. */
         async unpairDevice() {
             const panelApi = createPanelApi(hubStore.getAccess('pairing'));
             await hubStore.updateCredentials(() => ({ pairing: null }));

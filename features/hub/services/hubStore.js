@@ -13,7 +13,6 @@ const credentialsSchema = z.object({
     pairing: z
         .object({
             token: z.string().nullable(),
-            panelId: z.string(),
             name: z.string(),
             isBackupEnabled: z.boolean(),
         })

@@ -38,6 +38,17 @@ describe('sign-in', () => {
         expect(hub.requests).toEqual([]);
     });
 
+    test('discards a token that arrives after the hub address was removed', async () => {
+        const app = await openSignIn({ responseDelayMs: 3000 });
+        await submitSignInForm();
+
+        await pressButton('Back');
+        await pressButton('Forget this hub');
+        await advanceTime(3000);
+
+        expect(app.readCredentials().session).toBeNull();
+    });
+
     test('can be resubmitted after a rate limit', async () => {
         const app = await openSignIn({ errorCodes: { 'POST /api/v1/session': 'rate_limited' } });
         await submitSignInForm();
