@@ -56,14 +56,15 @@ export function createHubClient({ hubUrl, token, onTokenRefused }) {
     const client = createClient({
         baseUrl: hubUrl,
         headers: token ? { Authorization: `Bearer ${token}` } : {},
+        // Following a redirect could send a token or a password to another host.
+        fetch: (request) => fetch(request, { redirect: 'manual' }),
     });
 
     return async function sendRequest(method, path, options) {
         const controller = new AbortController();
         const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
         const { data, error, response } = await client
-            // Following a redirect could hand a token or a password to another host.
-            .request(method, path, { ...options, redirect: 'manual', signal: controller.signal })
+            .request(method, path, { ...options, signal: controller.signal })
             .catch((cause) => Promise.reject(createTransportError(cause, controller.signal)))
             .finally(() => clearTimeout(timeout));
         if (response.ok) return data;
