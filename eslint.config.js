@@ -69,7 +69,7 @@ module.exports = defineConfig([
     },
     // Only the entry points import this adapter, and it draws inside the UI kit's Sheet.
     {
-        files: ['services/native/NativeTimePicker.ios.jsx'],
+        files: ['services/native/NativeTimePicker.jsx'],
         rules: { 'import/no-restricted-paths': 'off' },
     },
     {
