@@ -8,12 +8,13 @@ export function shortenTimeout(page, originalMs, shortenedMs) {
     return page.addInitScript(
         (delays) => {
             const { setTimeout } = window;
-            window.setTimeout = (callback, delayMs, ...values) =>
-                setTimeout(
-                    callback,
-                    delayMs === delays.originalMs ? delays.shortenedMs : delayMs,
-                    ...values,
-                );
+            window.setTimeout = (callback, delayMs, ...values) => {
+                if (delayMs !== delays.originalMs) return setTimeout(callback, delayMs, ...values);
+                return setTimeout(() => {
+                    window.shortenedTimeoutFiredAt = performance.now();
+                    callback(...values);
+                }, delays.shortenedMs);
+            };
         },
         { originalMs, shortenedMs },
     );
