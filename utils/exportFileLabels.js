@@ -19,7 +19,7 @@ export const FIELD_LABELS = {
     sortIndex: 'Position',
     createdAt: 'Date added',
 
-    enabled: 'Cycle through dashboards',
+    enabled: 'Cycle dashboards',
     dimMode: 'While cycling',
     preload: 'Keep pages loaded',
     entries: 'In the cycle',
@@ -39,7 +39,7 @@ export const FIELD_LABELS = {
     nightStart: 'Night starts',
     nightEnd: 'Night ends',
     nightDimLevel: 'Night dim level',
-    proximityEnabled: 'Wake when someone is near',
+    proximityEnabled: 'Wake on approach',
     proximityAwaySec: 'Dim after leaving',
     proximitySensitivity: 'Sensitivity',
 };

@@ -1,10 +1,13 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radii, shadows, sizes, spacing } from '../../constants/theme';
+import { applyAlpha, colors, radii, shadows, sizes, spacing } from '../../constants/theme';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import Touchable from '../Touchable';
+
+const SCRIM_COLORS = [0, 0.85, 1].map((alpha) => applyAlpha(colors.background, alpha));
 
 function renderTab({ label, icon, isSelected, onPress }) {
     return (
@@ -25,26 +28,35 @@ export default function FloatingTabBar({ tabs, onShowPanel }) {
     const insets = useSafeAreaInsets();
     const middleIndex = tabs.length / 2;
     return (
-        <View role="tablist" style={[styles.bar, { bottom: insets.bottom + spacing.lg }]}>
-            {tabs.slice(0, middleIndex).map(renderTab)}
-            <IconButton
-                icon="maximize"
-                label="Show panel"
-                gradient="brand"
-                size={sizes.tabBar + spacing.xs}
-                onPress={onShowPanel}
-                style={styles.panelButton}
-            />
-            {tabs.slice(middleIndex).map(renderTab)}
+        <View style={[styles.dock, { paddingBottom: insets.bottom + spacing.lg }]}>
+            <LinearGradient colors={SCRIM_COLORS} style={styles.scrim} />
+            <View role="tablist" style={styles.bar}>
+                {tabs.slice(0, middleIndex).map(renderTab)}
+                <IconButton
+                    icon="maximize"
+                    label="Show panel"
+                    gradient="brand"
+                    size={sizes.tabBar + spacing.xs}
+                    onPress={onShowPanel}
+                    style={styles.panelButton}
+                />
+                {tabs.slice(middleIndex).map(renderTab)}
+            </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    bar: {
+    dock: {
         position: 'absolute',
-        left: spacing.xl,
-        right: spacing.xl,
+        left: 0,
+        right: 0,
+        bottom: 0,
+        padding: spacing.xl,
+        pointerEvents: 'box-none',
+    },
+    scrim: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+    bar: {
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'space-between',

@@ -57,7 +57,7 @@ test('a first launch leads to a dashboard that is still there after a relaunch',
 test.describe('dragging the first cycle entry to the end', () => {
     test.beforeEach(async ({ page, openApp }) => {
         await openApp(CYCLE_EDITOR);
-        await expect(page.getByRole('switch', { name: 'Cycle through dashboards' })).toBeChecked();
+        await expect(page.getByRole('switch', { name: 'Cycle dashboards' })).toBeChecked();
     });
 
     test('stores the new order', async ({ page }) => {

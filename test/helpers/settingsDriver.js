@@ -5,7 +5,7 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import { KITCHEN } from './configFixtures';
 import { advanceTime, createTestServices, renderApp } from './renderApp';
 
-export const PROXIMITY_SWITCH_LABEL = 'Wake when someone is near';
+export const PROXIMITY_SWITCH_LABEL = 'Wake on approach';
 
 // Wide enough that the size of the thumb is less than a step.
 const SLIDER_WIDTH = 100_000;

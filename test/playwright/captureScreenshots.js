@@ -30,9 +30,9 @@ function scaleText(textScale) {
 
 /**
  * Saves the current state as screenshots/<name>.<size>.png at each size that SCREEN_SIZES lists.
- * `scrollTarget` is a locator to bring into view first.
+ * `scrollTarget` is a locator to bring into view first, and `settleMs` allows for a late layout.
  */
-export async function captureScreenshots(page, name, { scrollTarget } = {}) {
+export async function captureScreenshots(page, name, { scrollTarget, settleMs = 0 } = {}) {
     const originalViewport = page.viewportSize();
     await page.waitForTimeout(ENTER_ANIMATION_MS);
     for (const sizeName of sizeNames) {
@@ -40,6 +40,7 @@ export async function captureScreenshots(page, name, { scrollTarget } = {}) {
         await page.setViewportSize(viewport);
         await page.waitForTimeout(RELAYOUT_MS);
         await page.evaluate(scaleText, textScale);
+        await page.waitForTimeout(settleMs);
         await scrollTarget?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
         await page.screenshot({ path: `screenshots/${name}.${sizeName}.png` });
         await page.evaluate(() => window.restoreTextScale());

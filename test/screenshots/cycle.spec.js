@@ -28,13 +28,13 @@ const STATES = {
 
 async function openCycleEditor({ page, openApp }, state) {
     await openApp({ route: '/cycle', ...state });
-    await expect(page.getByText('Cycle through dashboards')).toBeVisible();
+    await expect(page.getByText('Cycle dashboards')).toBeVisible();
 }
 
 for (const [stateName, state] of Object.entries(STATES)) {
     test(`Cycle Editor: ${stateName}`, async ({ page, openApp, captureScreen }) => {
         await openCycleEditor({ page, openApp }, state);
-        await captureScreen(`cycle-${stateName}`);
+        await captureScreen(`cycle-${stateName}`, { settleMs: 800 });
     });
 }
 

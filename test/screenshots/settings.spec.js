@@ -97,7 +97,7 @@ test('revoked camera permission', async ({ page, openApp, captureScreen }) => {
 
 test('no front camera', async ({ page, openApp, captureScreen }) => {
     await openApp(buildProOptions({}, { hasFrontCamera: false }));
-    const scrollTarget = page.getByRole('switch', { name: 'Wake when someone is near' });
+    const scrollTarget = page.getByRole('switch', { name: 'Wake on approach' });
     await expect(scrollTarget).toBeDisabled();
     await captureScreen('settings-no-camera', { scrollTarget });
 });

@@ -54,7 +54,7 @@ export default function CycleEditorScreen() {
             <RowGroup>
                 <SwitchRow
                     icon="repeat"
-                    title="Cycle through dashboards"
+                    title="Cycle dashboards"
                     badge={badge}
                     {...describeCycle(entries, isOn)}
                     isOn={isOn}

@@ -9,7 +9,7 @@ import {
     renderApp,
 } from '../../../test/helpers/renderApp';
 
-const CYCLE_SWITCH = 'Cycle through dashboards';
+const CYCLE_SWITCH = 'Cycle dashboards';
 const CYCLE = buildCycle([KITCHEN, ENERGY], [60, 40]);
 
 async function openCycleEditor({ isPro = true, ...configFields } = {}) {

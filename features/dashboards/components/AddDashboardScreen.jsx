@@ -6,15 +6,14 @@ import TemplateGrid from './TemplateGrid';
 
 export default function AddDashboardScreen() {
     const { isAtLimit } = useDashboardLimit();
-    const { isTablet, isLandscape } = useLayoutMetrics();
-    const isShortWindow = isLandscape && !isTablet;
+    const { isLandscape } = useLayoutMetrics();
 
     return (
-        <Screen title="Add a dashboard" isWide={isShortWindow}>
+        <Screen title="Add a dashboard" isWide={isLandscape}>
             {isAtLimit ? (
                 <RestrictionMessage restriction="limit" />
             ) : (
-                <TemplateGrid columnCount={isShortWindow ? 4 : 2} />
+                <TemplateGrid columnCount={isLandscape ? 4 : 2} />
             )}
         </Screen>
     );

@@ -66,7 +66,7 @@ export default function ImportSettingsSection({ currentConfig, nextConfig }) {
             {needsCamera && (
                 <Note
                     icon="camera"
-                    text="“Wake when someone is near” needs the camera. Turn it on in Settings afterwards."
+                    text="“Wake on approach” needs the camera. Turn it on in Settings afterwards."
                 />
             )}
         </Section>

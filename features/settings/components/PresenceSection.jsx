@@ -49,7 +49,7 @@ export default function PresenceSection() {
             <RowGroup>
                 <SwitchRow
                     icon="smile"
-                    title="Wake when someone is near"
+                    title="Wake on approach"
                     subtitle={
                         hasFrontCamera
                             ? 'Uses the front camera. Nothing is recorded or sent.'

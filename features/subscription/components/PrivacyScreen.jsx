@@ -19,7 +19,7 @@ const STATEMENTS = [
     {
         icon: 'camera',
         title: 'The camera',
-        text: 'It runs only if you turn on “Wake when someone is near”. Each frame is checked for a face on this device and then discarded. Nobody is identified.',
+        text: 'It runs only if you turn on “Wake on approach”. Each frame is checked for a face on this device and then discarded. Nobody is identified.',
     },
     {
         icon: 'credit-card',

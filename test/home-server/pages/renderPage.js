@@ -3,7 +3,6 @@ const { join } = require('node:path');
 
 const { renderSamplePage } = require('../../../dev/sample-dashboards/renderSamplePage');
 const { SAMPLE_PAGES } = require('../../../dev/sample-dashboards/samplePages');
-const { homeAssistant: TEST_LOGIN } = require('../../../dev/testLogins.json');
 
 const readSource = (relativePath) => readFileSync(join(__dirname, relativePath), 'utf8');
 
@@ -26,7 +25,7 @@ const LOGIN_PAGE = `<!doctype html>
 <body>
     <form>
         <h1>Fake Home Assistant</h1>
-        <p>Log in as <b>${TEST_LOGIN.username}</b> with <b>${TEST_LOGIN.password}</b>.</p>
+        <p>The login is in <b>dev/testLogins.json</b>.</p>
         <label>Username <input name="username" autocapitalize="none"></label>
         <label>Password <input name="password" type="password"></label>
         <p role="alert"></p>
