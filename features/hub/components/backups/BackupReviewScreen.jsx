@@ -13,6 +13,8 @@ import useInlineTimeFormat from '../../hooks/useInlineTimeFormat';
 import { planRestorePairing } from '../../utils/restorePairing';
 import DeleteBackupRow from './DeleteBackupRow';
 
+const SIGN_OUT_NOTE = 'This also signs you out of the hub on this device.';
+const REPLACEMENT_NOTE = 'This also unpairs the offline panel and signs you out on this device.';
 const PAIRING_FAILURE_MESSAGE =
     'Setup applied, but pairing failed. Pair this panel from the Hub tab.';
 
@@ -38,6 +40,7 @@ export default function BackupReviewScreen({ backup, panels }) {
     const [shouldPair, setShouldPair] = useState(true);
     const { mutate: signOut } = useHubMutation({ mutationFn: hubActions.signOut });
     const pairingPlan = planRestorePairing(backup, panels);
+    const willPair = shouldPair && !isPaired;
 
     async function pairDevice() {
         try {
@@ -49,7 +52,7 @@ export default function BackupReviewScreen({ backup, panels }) {
     }
 
     function handleImported() {
-        if (shouldPair && !isPaired) pairDevice();
+        if (willPair) pairDevice();
         else signOut();
         showPanel();
     }
@@ -59,7 +62,7 @@ export default function BackupReviewScreen({ backup, panels }) {
             title="Restore a backup"
             fileText={backup.fileText}
             sourceName={`${backup.panelName}, ${formatTime(backup.createdAt)}`}
-            note="This also signs you out of the hub on this device."
+            note={willPair && pairingPlan.replacedPanelId ? REPLACEMENT_NOTE : SIGN_OUT_NOTE}
             onImported={handleImported}
         >
             <Section label="On the hub">

@@ -68,6 +68,12 @@ test('the device replaces an offline panel', async () => {
     expect(app.hub.panels).not.toContain(GARAGE_PANEL);
 });
 
+test('the review states that the offline panel will be unpaired', async () => {
+    await openBackup('Garage');
+
+    expect(screen.getByText(/also unpairs the offline panel/)).toBeOnTheScreen();
+});
+
 test('an online panel stays paired', async () => {
     const app = await openBackup('Kitchen wall');
 
