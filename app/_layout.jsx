@@ -36,9 +36,7 @@ export default function RootLayout() {
             <StatusBar style="light" />
             <StartupGate>
                 <FeatureProviders>
-                    <Stack screenOptions={{ ...STACK_SCREEN_OPTIONS, animation: 'fade' }}>
-                        <Stack.Screen name="index" options={{ autoHideHomeIndicator: true }} />
-                    </Stack>
+                    <Stack screenOptions={{ ...STACK_SCREEN_OPTIONS, animation: 'fade' }} />
                 </FeatureProviders>
             </StartupGate>
             <ToastHost />

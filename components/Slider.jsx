@@ -53,7 +53,8 @@ export default function Slider({ label, value, valueText, range, step, onDrag, o
         <GestureDetector gesture={gesture}>
             <View
                 accessible
-                role="slider"
+                // iOS gives role="slider" no trait, so VoiceOver could not adjust it.
+                accessibilityRole="adjustable"
                 aria-label={label}
                 aria-valuetext={valueText}
                 accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -21,7 +21,7 @@ async function dragSliderTo(x) {
         />,
         { wrapper: GestureHandlerRootView },
     );
-    await fireEvent(screen.getByRole('slider'), 'layout', {
+    await fireEvent(screen.getByRole('adjustable'), 'layout', {
         nativeEvent: { layout: { width: SLIDER_WIDTH } },
     });
     const drag = createGestureController('Level drag');

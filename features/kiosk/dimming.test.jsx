@@ -2,6 +2,7 @@ import { act } from '@testing-library/react-native';
 import * as fc from 'fast-check';
 
 import {
+    callTouchObserver,
     getOverlayOpacity,
     getOverlayStyle,
     openSettingsByGesture,
@@ -66,6 +67,16 @@ test('a held finger prevents dimming', async () => {
     await advanceTime(2 * DIM_MS);
 
     expect(getOverlayOpacity()).toBe(0);
+});
+
+test('a touch that the page takes over for scrolling does not prevent dimming', async () => {
+    await renderKiosk();
+
+    await startTouch();
+    await callTouchObserver('onTouchesCancel');
+    await advanceTime(DIM_MS);
+
+    expect(getOverlayOpacity()).toBe(0.8);
 });
 
 test('typing in the page restarts the idle timer', async () => {

@@ -73,8 +73,8 @@ test('the pull gesture excludes mid-screen drags, pinches and diagonal drags', a
     expect(getGestureConfig('pull-to-refresh')).toMatchObject({
         hitSlop: { top: 0, height: 56 },
         maxPointers: 1,
-        failOffsetXStart: -16,
-        failOffsetXEnd: 16,
+        failOffsetXStart: -6,
+        failOffsetXEnd: 6,
     });
 });
 

@@ -4,6 +4,7 @@ import { ENERGY } from '../../test/helpers/configFixtures';
 import {
     getOverlayOpacity,
     getVisibleDashboardUrl,
+    performGesture,
     renderKiosk,
     touchScreen,
 } from '../../test/helpers/kioskDriver';
@@ -64,6 +65,17 @@ test('a page that misses its heartbeats is remounted within 30 s', async () => {
 
     expect(webViews.getView().isFrozen).toBe(false);
     expect(getVisibleDashboardUrl()).toBe(ENERGY.url);
+});
+
+test('a frozen page is still detected after a reload was requested', async () => {
+    const { readLogMessages, webViews } = await renderKiosk();
+    webViews.getView().isFrozen = true;
+    webViews.setResponder(() => ({ failure: 'unresponsive' }));
+
+    await performGesture('pull-to-refresh', { translationY: 150 });
+    await advanceTime(27_000);
+
+    expect(readLogMessages()).toEqual(['The page froze']);
 });
 
 test('a page that is suspended in the background is not taken for frozen', async () => {

@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { openSettingsByGesture, renderKiosk } from '../../test/helpers/kioskDriver';
 import { advanceTime } from '../../test/helpers/renderApp';
@@ -15,6 +15,12 @@ test.each([true, false])('with keepAwake %s the wake lock follows the setting', 
     const { keepAwake } = await renderKiosk({ settings: { keepAwake: isOn } });
 
     expect(keepAwake.getIsActive()).toBe(isOn);
+});
+
+test('the native screen of the Kiosk hides the status bar', async () => {
+    await renderKiosk();
+
+    expect(screen.container.queryAll(({ props }) => props.statusBarHidden)).toHaveLength(1);
 });
 
 test('the wake lock is released in Settings', async () => {

@@ -1,6 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
-import { createGestureController } from 'react-native-gesture-handler/jest-utils';
+import {
+    createGestureController,
+    getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { ENERGY } from './configFixtures';
@@ -19,15 +22,16 @@ export function renderKiosk({ dashboard, settings, ...options } = {}) {
     });
 }
 
+/** The library's gesture controller sends no touch events, so this calls the callback itself. */
+export async function callTouchObserver(callbackName) {
+    await act(() => getByGestureTestId('touch-observer').config[callbackName]());
+    await advanceTime(FRAME_MS);
+}
+
 /** Puts a finger on the Kiosk, and returns a function that lifts it. */
 export async function startTouch() {
-    const touch = createGestureController('touch-observer');
-    await act(() => touch.begin());
-    await advanceTime(FRAME_MS);
-    return async function endTouch() {
-        await act(() => touch.fail());
-        await advanceTime(FRAME_MS);
-    };
+    await callTouchObserver('onTouchesDown');
+    return () => callTouchObserver('onFinalize');
 }
 
 export async function touchScreen() {

@@ -91,6 +91,6 @@ export function enterText(label, text) {
 
 /** Moves a slider by one step, as a screen reader does. */
 export function adjustSlider(name, actionName) {
-    const slider = screen.getByRole('slider', { name });
+    const slider = screen.getByRole('adjustable', { name });
     return fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName } });
 }

@@ -30,7 +30,9 @@ export function getPreviewStyles() {
 /** Drags a slider to `fraction` of its track, and returns a function that releases it. */
 export async function dragSlider(name, fraction) {
     const layout = { width: SLIDER_WIDTH };
-    await fireEvent(screen.getByRole('slider', { name }), 'layout', { nativeEvent: { layout } });
+    await fireEvent(screen.getByRole('adjustable', { name }), 'layout', {
+        nativeEvent: { layout },
+    });
     await advanceTime(100);
     const gesture = createGestureController(`${name} drag`);
     const x = fraction * SLIDER_WIDTH;

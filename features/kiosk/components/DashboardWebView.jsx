@@ -60,7 +60,7 @@ export default function DashboardWebView({ dashboard, pageScript, phase, isVisib
 
     const recordHeartbeat = useHeartbeat({
         // Systems suspend hidden pages, and a document that never reported cannot run scripts.
-        isEnabled: isShowing && isVisible && phase === 'loaded' && documentInfo !== null,
+        isEnabled: isShowing && isVisible && documentInfo !== null,
         requestHeartbeat: () => injectScript(buildHeartbeatScript(nonce)),
         onFreeze: () => reportRendererFailure('frozen'),
     });

@@ -1,7 +1,5 @@
 import {
-    GestureStateManager,
     useLongPressGesture,
-    useManualGesture,
     usePanGesture,
     useSimultaneousGestures,
 } from 'react-native-gesture-handler';
@@ -17,34 +15,14 @@ import {
     THREE_FINGER_HOLD_MS,
 } from '../constants';
 import { isBlockingTouches } from '../utils/displayState';
-import { startWakeFade } from '../utils/wakeFade';
 import useKioskState from './useKioskState';
 import useKioskStore from './useKioskStore';
+import useTouchObserver from './useTouchObserver';
 
 const HOLD_TOLERANCE = 40;
-const PULL_ACTIVATION_OFFSET = 32;
-const PULL_HORIZONTAL_TOLERANCE = 16;
-
-/** Sees every touch and never activates, so that the page still receives the touch. */
-function useTouchObserver(overlayOpacity) {
-    const { dispatchDisplayEvent } = useKioskStore();
-    return useManualGesture({
-        testID: 'touch-observer',
-        onBegin: () => {
-            'worklet';
-            startWakeFade(overlayOpacity);
-            scheduleOnRN(dispatchDisplayEvent, 'touchStarted');
-        },
-        onTouchesUp: ({ numberOfTouches, handlerTag }) => {
-            'worklet';
-            if (numberOfTouches === 0) GestureStateManager.fail(handlerTag);
-        },
-        onFinalize: () => {
-            'worklet';
-            scheduleOnRN(dispatchDisplayEvent, 'touchEnded');
-        },
-    });
-}
+// The iOS web view claims a drag for scrolling at about 10 points, so the pull decides earlier.
+const PULL_ACTIVATION_OFFSET = 7;
+const PULL_HORIZONTAL_TOLERANCE = 6;
 
 function usePullGesture(pullDistance) {
     const { reloadVisiblePage } = useKioskStore();

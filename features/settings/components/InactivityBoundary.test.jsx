@@ -14,7 +14,7 @@ import {
 const renderSettings = (options) =>
     renderApp({ route: '/settings', config: { dashboards: [KITCHEN] }, ...options });
 const advanceSeconds = (seconds) => advanceTime(seconds * 1000, 1000);
-const getSlider = () => screen.getByRole('slider', { name: 'Dim level' });
+const getSlider = () => screen.getByRole('adjustable', { name: 'Dim level' });
 
 async function expectReturnAfterTimeout(app) {
     await advanceSeconds(118);
