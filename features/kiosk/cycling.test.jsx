@@ -88,6 +88,18 @@ test('a visible page that fails gives way at once', async () => {
     expect(getVisibleDashboardUrl()).toBe(GREENHOUSE.url);
 });
 
+test('a signed-out page keeps its turn', async () => {
+    const dashboards = [ENERGY, { ...GREENHOUSE, credentialRef: 'missing' }];
+    await renderApp({
+        isPro: true,
+        config: { dashboards, cycle: buildCycle(dashboards, [10, 10]) },
+    });
+
+    await advanceTime(TURN_MS);
+
+    expect(screen.getByRole('button', { name: 'Sign in again' })).toBeOnTheScreen();
+});
+
 test('the error card shows when every page has failed', async () => {
     await renderCycle({ respond: () => ({ statusCode: 502 }) });
 

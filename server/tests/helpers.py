@@ -16,6 +16,7 @@ def build_status(**overrides):
         "isKioskShowing": True,
         "visibleDashboardId": "energy",
         "pageError": None,
+        "isPageStable": True,
         "batteryPercent": 80,
         "isCharging": False,
         "appVersion": "1.0.0",

@@ -99,6 +99,13 @@ def test_page_alert_survives_reconnect(owner, panel, check_after):
     assert owner.list_activity_kinds() == ["page_failing_started", "panel_paired"]
 
 
+def test_unstable_load_does_not_end_page_alert(owner, panel, check_after):
+    panel.connect().send_status(pageError=PAGE_ERROR)
+    check_after(minutes=5)
+    panel.connect().send_status(pageError=None, isPageStable=False)
+    assert owner.list_alert_kinds(panel) == ["page_failing"]
+
+
 def test_successful_load_ends_page_alert(panel, check_after, sent_mails):
     socket = panel.connect()
     socket.send_status(pageError=PAGE_ERROR)

@@ -4,6 +4,8 @@ import { buildPanelStatus, trackPageErrors } from '../utils/panelStatus';
 
 // Android emits a battery event for the charger and the low threshold, but not for each percent.
 const BATTERY_POLL_INTERVAL_MS = 60_000;
+// A page can load and fail again within this time, in a crash loop or without its WebSocket.
+const PAGE_STABILITY_MS = 60_000;
 
 /**
  * Calls `onChange(status)` when the reported status changes. An equal status is never repeated,
@@ -13,18 +15,22 @@ export function observePanelStatus({ services, kioskStore, isPro, appVersion }, 
     const { battery, configStore, debugLog } = services;
     let powerState = { level: null, isCharging: null };
     let errorCodes = new Map();
+    let unstableUntil = Date.now() + PAGE_STABILITY_MS;
     let status = readStatus();
 
     function readStatus() {
         const { config } = configStore.getState();
         const effectiveConfig = getEffectiveConfig(config, isPro);
         const kioskStatus = getKioskStatus(kioskStore.getState());
+        if (errorCodes.size > 0) unstableUntil = Date.now() + PAGE_STABILITY_MS;
         errorCodes = trackPageErrors(errorCodes, kioskStatus.pages, effectiveConfig);
         return buildPanelStatus({
             config,
             effectiveConfig,
             kioskStatus,
             errorCodes,
+            // The battery poll reads the status again, which reports the end of this period.
+            isPageStable: Date.now() >= unstableUntil,
             powerState,
             appVersion,
         });

@@ -29,6 +29,7 @@ test('reports the complete status', async () => {
         isKioskShowing: true,
         visibleDashboardId: ENERGY.id,
         pageError: null,
+        isPageStable: false,
         batteryPercent: 78,
         isCharging: true,
         appVersion: expect.any(String),
@@ -75,6 +76,40 @@ test('keeps a page error set through retries', async () => {
     expect(new Set(errorCodes)).toEqual(new Set(['unreachable']));
 });
 
+test('never reports a page as stable while it fails after each load', async () => {
+    const { hub, webViews } = await renderPanel();
+
+    for (let crashCount = 0; crashCount < 5; crashCount += 1) {
+        await advanceTime(40_000, 1000);
+        await act(() => webViews.getView().terminateRenderer());
+    }
+
+    expect(hub.getPayloads('status').map((status) => status.isPageStable)).not.toContain(true);
+});
+
+test('reports a page as stable after a minute without failure', async () => {
+    const app = await renderPanel();
+
+    await advanceTime(61_000, 1000);
+
+    expect(app.getReportedStatus().isPageStable).toBe(true);
+});
+
+test('reports a timeout for a page that does not load within its turn', async () => {
+    const app = await renderPanel({
+        isPro: true,
+        config: { ...config, cycle: buildCycle([ENERGY, HOMELAB], [10, 10], { preload: false }) },
+        respond: (url) => url === ENERGY.url && { failure: 'unresponsive' },
+    });
+
+    await advanceTime(12_000);
+
+    expect(app.getReportedStatus().pageError).toEqual({
+        code: 'timeout',
+        host: 'grafana.local:3000',
+    });
+});
+
 test('reports the recovery of a crashed page', async () => {
     const app = await renderPanel();
 
@@ -85,12 +120,15 @@ test('reports the recovery of a crashed page', async () => {
 });
 
 describe('with proximity on', () => {
-    function renderProximityPanel(cycle) {
+    async function renderProximityPanel(cycle) {
         const settings = { idleSec: 15, proximityEnabled: true };
-        return renderPanel({
+        const app = await renderPanel({
             services: createTestServices({ isPro: true, camera: { permission: 'granted' } }),
             config: { ...config, cycle, settings },
         });
+        // `isPageStable` changes once, a minute after launch.
+        await advanceTime(61_000, 1000);
+        return app;
     }
 
     test('withholds the display state', async () => {

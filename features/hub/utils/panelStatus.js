@@ -2,7 +2,7 @@ import { getUrlHost } from '../../../utils/httpUrl';
 
 /**
  * Returns the error code of each failing page by dashboard id. A code lasts until its page loads,
- * through retries and while the cycle has it unmounted, because a gap restarts the hub's alert delay.
+ * through retries and while the cycle has it unmounted.
  */
 export function trackPageErrors(previousCodes, pages, { cycle }) {
     const cycleIds = cycle.enabled ? cycle.entries.map((entry) => entry.dashboardId) : [];
@@ -43,6 +43,7 @@ export function buildPanelStatus({
     effectiveConfig,
     kioskStatus,
     errorCodes,
+    isPageStable,
     powerState,
     appVersion,
 }) {
@@ -53,6 +54,7 @@ export function buildPanelStatus({
         pageError: failingDashboard
             ? { code: errorCodes.get(failingDashboard.id), host: getUrlHost(failingDashboard.url) }
             : null,
+        isPageStable: isPageStable && !failingDashboard,
         batteryPercent: powerState.level === null ? null : Math.round(powerState.level * 100),
         isCharging: powerState.isCharging,
         appVersion,

@@ -11,10 +11,15 @@ function getTurnDurationMs(config, dashboardId) {
     return entry ? entry.durationSec * 1000 : getIdleTimeoutMs(config, dashboardId);
 }
 
+/** A signed-out page keeps its turn, because only its card offers the sign-in that repairs it. */
+function isReadyForTurn(page) {
+    return page?.phase === 'loaded' || page?.error?.code === 'signInRequired';
+}
+
 /** Runs the cycle, and returns the id of the dashboard to show. */
 export default function useVisibleDashboardId(config) {
     const { cycle, dashboards, settings } = config;
-    const { dispatchCycleEvent, showDashboard } = useKioskStore();
+    const { dispatchCycleEvent, publishPageStatus, showDashboard } = useKioskStore();
     const { dashboardId, turnCount } = useKioskState((state) => state.cyclePosition);
     const pages = useKioskState((state) => state.pages);
     const isAdvancing = useKioskState(
@@ -23,7 +28,8 @@ export default function useVisibleDashboardId(config) {
 
     const cycleIds = cycle.entries.map((entry) => entry.dashboardId);
     const startId = cycle.enabled ? cycleIds[0] : settings.activeDashboardId;
-    const isPositionValid = dashboards.some(({ id }) => id === dashboardId);
+    const dashboard = dashboards.find(({ id }) => id === dashboardId);
+    const isPositionValid = dashboard !== undefined;
 
     useLayoutEffect(() => {
         showDashboard(startId);
@@ -33,14 +39,20 @@ export default function useVisibleDashboardId(config) {
         if (!isPositionValid) showDashboard(startId);
     }, [showDashboard, startId, isPositionValid]);
 
-    const readyIds = cycleIds.filter((id) => !cycle.preload || pages[id]?.phase === 'loaded');
-    const shouldSkip = cycle.preload && Boolean(pages[dashboardId]?.error) && readyIds.length > 0;
+    const page = pages[dashboardId];
+    const readyIds = cycleIds.filter((id) => !cycle.preload || isReadyForTurn(pages[id]));
+    const shouldSkip = cycle.preload && page?.error && !isReadyForTurn(page) && readyIds.length > 0;
     const turnDurationMs = shouldSkip ? 0 : getTurnDurationMs(config, dashboardId);
-    useTimeout(
-        () => dispatchCycleEvent({ type: 'turnEnded', cycleIds, readyIds }),
-        isAdvancing ? turnDurationMs : null,
-        turnCount,
-    );
+
+    function endTurn() {
+        // Without preload the page unmounts now, so its own load timeout would never be reported.
+        if (!cycle.preload && page?.phase === 'loading' && !page.error) {
+            publishPageStatus(dashboard, { phase: 'failed', error: { code: 'timeout' } });
+        }
+        dispatchCycleEvent({ type: 'turnEnded', cycleIds, readyIds });
+    }
+
+    useTimeout(endTurn, isAdvancing ? turnDurationMs : null, turnCount);
 
     return isPositionValid ? dashboardId : startId;
 }

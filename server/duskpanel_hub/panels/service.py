@@ -59,10 +59,10 @@ def apply_status(panel: Panel, status: dict[str, Any]) -> None:
     """Replace the status in the caller's transaction."""
     panel.status = status
     panel.last_seen_at = get_current_time()
-    if status["page_error"] is None:
+    if status["page_error"] is not None:
+        panel.page_failing_since = panel.page_failing_since or panel.last_seen_at
+    elif status["is_page_stable"]:
         panel.page_failing_since = None
-    elif panel.page_failing_since is None:
-        panel.page_failing_since = panel.last_seen_at
     update_alerts(panel)
     publish_panel(panel)
 

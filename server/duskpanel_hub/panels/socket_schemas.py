@@ -48,11 +48,13 @@ class PanelStatusSchema(CamelCaseSchema):
         metadata={"description": "Null when the panel withholds it."},
     )
     visible_dashboard_id = Text(required=True, allow_none=True, validate=validate_dashboard_id)
-    page_error = fields.Nested(
-        PageErrorSchema,
-        required=True,
-        allow_none=True,
-        metadata={"description": "Keep it set during retries: null restarts the alert delay."},
+    page_error = fields.Nested(PageErrorSchema, required=True, allow_none=True)
+    is_page_stable = fields.Boolean(
+        load_default=True,
+        metadata={
+            "description": "False shortly after a launch or a page error, when a null `pageError` "
+            "does not prove a recovery. The page alert and its delay then continue."
+        },
     )
     battery_percent = fields.Integer(
         required=True, allow_none=True, strict=True, validate=validate.Range(0, 100)
