@@ -12,10 +12,12 @@ import useHubState from './useHubState';
 export default function useOwnerConnection() {
     const services = useServices();
     const queryClient = useQueryClient();
-    const { hubStore } = useHub();
+    const { hubActions, hubStore } = useHub();
     const token = useHubState((state) => state.session?.token);
     const isForeground = useIsForeground();
-    const isHubScreenOpen = usePathname().startsWith('/hub') && isForeground;
+    const isPaired = useHubState((state) => Boolean(state.pairing?.token));
+    const pathname = usePathname();
+    const isHubScreenOpen = pathname.startsWith('/hub') && isForeground;
 
     useEffect(() => {
         if (!token || !isHubScreenOpen) return undefined;
@@ -26,4 +28,11 @@ export default function useOwnerConnection() {
         if (!token) return undefined;
         return () => queryClient.clear();
     }, [token, queryClient]);
+
+    // A paired device hangs on a wall, so the session ends when its Kiosk shows again.
+    const shouldSignOut = Boolean(token) && isPaired && pathname === '/';
+    useEffect(() => {
+        if (shouldSignOut)
+            hubActions.signOut().catch((error) => services.debugLog.logError('Hub', error));
+    }, [shouldSignOut, hubActions, services]);
 }

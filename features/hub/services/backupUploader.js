@@ -51,7 +51,10 @@ export function startBackupUploader({ hubStore, services: { configStore, debugLo
     const subscriptions = [
         configStore.subscribe(() => scheduleUpload(BACKUP_DEBOUNCE_MS)),
         hubStore.subscribe((state, previousState) => {
-            if (state.panelConnection !== previousState.panelConnection) scheduleUpload(0);
+            if (state.panelConnection === previousState.panelConnection) return;
+            // The hub may have lost the backup meanwhile, and it ignores an identical upload.
+            uploadedText = null;
+            scheduleUpload(0);
         }),
     ];
     scheduleUpload(0);

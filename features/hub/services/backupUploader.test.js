@@ -84,6 +84,16 @@ test('defers an upload until the panel is connected', async () => {
     expect(getUploadedIdleSecs()).toEqual([30]);
 });
 
+test('uploads an unchanged file again after a reconnect', async () => {
+    const { hubStore, getUploadedIdleSecs } = await startUploader();
+
+    hubStore.setState({ panelConnection: 'interrupted' });
+    hubStore.setState({ panelConnection: 'connected' });
+    await jest.runAllTimersAsync();
+
+    expect(getUploadedIdleSecs()).toHaveLength(2);
+});
+
 test('retries a failed upload', async () => {
     const errorCodes = { [UPLOAD_OPERATION]: 'service_unavailable' };
     const { hub } = await startUploader({ hubState: { errorCodes } });
