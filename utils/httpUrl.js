@@ -11,6 +11,8 @@ const OPAQUE_SCHEME_PATTERN =
     /^(about|blob|data|file|intent|javascript|mailto|sms|tel):(?!\d{1,5}([/?#]|$))/i;
 const MISTYPED_SCHEME_PATTERN = /^https?(:(?!\/\/)|;?\/\/|:\/\/https?:\/\/)/i;
 const HOST_NAME_PATTERN = /^[\w-]+(\.[\w-]+)*\.?$/;
+// An @ that starts a path segment or sits in a query value is not the end of a login.
+const PASSWORD_REST_PATTERN = /^[^=]*[^=/]@/;
 // Chat and mail apps add these invisible characters to copied links.
 const FORMATTING_CHARACTERS = /[\u200B-\u200F\u202A-\u202E\u2060]/g;
 
@@ -20,6 +22,7 @@ const ERRORS = {
     scheme: 'Only addresses that start with http:// or https:// work here.',
     mistypedScheme: 'Start the address with exactly http:// or https://.',
     missingHost: 'Add a host name or IP address, such as nas.local.',
+    login: 'A password with / ? or # can’t be part of the address. Enter it under Page login.',
     space: 'Remove the space from the address.',
     host: 'The host name has a dot or symbol that doesn’t belong there.',
     ipv4: 'An IP address has four numbers from 0 to 255, such as 192.168.1.20.',
@@ -90,6 +93,10 @@ export function parseHttpUrl(urlText) {
 
     const [, typedScheme, userInfo, hostText, portText, resource] = URL_PATTERN.exec(text);
     if (typedScheme && !/^https?$/i.test(typedScheme)) return { error: ERRORS.scheme };
+    // A / ? or # in a password ends the host early, which would leave the password in the URL.
+    if (!userInfo && portText && !hostText.includes('.') && PASSWORD_REST_PATTERN.test(resource)) {
+        return { error: ERRORS.login };
+    }
     if (/\s/.test(hostText + portText)) return { error: ERRORS.space };
     if (/^([\da-f]{4})?(:[\da-f]{0,4}){2,}$/i.test(hostText + portText)) {
         return { error: ERRORS.ipv6 };

@@ -20,6 +20,7 @@ test.each([
     ['nas?Kiosk=1#Top', 'http://nas/?Kiosk=1#Top'],
     ['nas/d?var={a,b}&to=x@y.org', 'http://nas/d?var={a,b}&to=x@y.org'],
     ['nas/go?next=https://example.org', 'http://nas/go?next=https://example.org'],
+    ['nas:3000/@ann?to=x@y.org', 'http://nas:3000/@ann?to=x@y.org'],
     ['nas/living room', 'http://nas/living%20room'],
     ['\u200Bhttp://nas/\n', 'http://nas/'],
 ])('normalizes %j to %s', (urlText, expectedUrl) => {
@@ -36,6 +37,8 @@ test.each([
     ['http//nas', /exactly http/],
     ['http://http://nas', /exactly http/],
     ['http://', /Add a host name/],
+    ['http://admin:2024#pw@nas.local', /Page login/],
+    ['admin:12/ab@nas.local', /Page login/],
     ['my nas', /Remove the space/],
     ['nas..local', /dot or symbol/],
     ['nas\\@example.org', /dot or symbol/],
