@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,7 +21,7 @@ export default function DurationField({ range, onSubmit }) {
     const [unitSec, setUnitSec] = useState(range.min >= 60 ? 60 : 1);
     const [hasSubmitted, setHasSubmitted] = useState(false);
     const { durationSec, error } = parseDuration(durationText, range, unitSec);
-    useInactivityExemption(durationText !== '');
+    useInactivityExemption(useIsFocused() && durationText !== '');
 
     function submitDuration() {
         setHasSubmitted(true);

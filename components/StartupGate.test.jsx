@@ -46,7 +46,10 @@ test('"Start over" overwrites nothing when the copy fails', async () => {
     expect(storage.items.get(CONFIG_STORAGE_KEY)).toBe(TRUNCATED_VALUE);
 });
 
-test('"Try again" opens the Kiosk after a temporary read failure', async () => {
+test.each([
+    ['"Try again"', () => pressButton('Try again')],
+    ['the automatic retry', () => advanceTime(10_000)],
+])('%s opens the Kiosk after a temporary read failure', async (description, triggerRetry) => {
     const services = createTestServices();
     const getItem = jest
         .spyOn(services.storage, 'getItem')
@@ -54,7 +57,7 @@ test('"Try again" opens the Kiosk after a temporary read failure', async () => {
     await renderKiosk({ services });
     getItem.mockRestore();
 
-    await pressButton('Try again');
+    await triggerRetry();
     await advanceTime(500);
 
     expect(getVisibleDashboardUrl()).toBe(ENERGY.url);

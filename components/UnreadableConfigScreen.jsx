@@ -1,11 +1,14 @@
 import { useState } from 'react';
 
 import useServices from '../hooks/useServices';
+import useTimeout from '../hooks/useTimeout';
 import Button from './Button';
 import Confirmation from './Confirmation';
 import Screen from './Screen';
 import Sheet from './Sheet';
 import StatusMessage from './StatusMessage';
+
+const RETRY_DELAY_MS = 10_000;
 
 const EXPLANATIONS = {
     unreadable: {
@@ -24,6 +27,14 @@ export default function UnreadableConfigScreen({ status }) {
     const { configStore } = useServices();
     const [isConfirming, setIsConfirming] = useState(false);
     const closeSheet = () => setIsConfirming(false);
+
+    // A read failure can be temporary, and the device may be unattended.
+    const [retryCount, setRetryCount] = useState(0);
+    useTimeout(
+        () => configStore.loadConfig().then(() => setRetryCount(retryCount + 1)),
+        status === 'unreadable' && !isConfirming ? RETRY_DELAY_MS : null,
+        retryCount,
+    );
 
     function resetConfig() {
         closeSheet();

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsFocused } from 'expo-router';
 import { useForm } from 'react-hook-form';
 
 import useInactivityExemption from '../../../hooks/useInactivityExemption';
@@ -21,7 +22,8 @@ export default function useHubForm({
         defaultValues,
     });
     const { errors, isDirty, isSubmitting } = formState;
-    useInactivityExemption(isDirty);
+    // A hidden tab stays mounted, and must not keep the other tabs open.
+    useInactivityExemption(useIsFocused() && isDirty);
 
     async function submitValues(values) {
         try {

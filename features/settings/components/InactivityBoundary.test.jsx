@@ -6,6 +6,7 @@ import {
     adjustSlider,
     advanceTime,
     createTestServices,
+    enterText,
     pressButton,
     pressControl,
     renderApp,
@@ -80,4 +81,14 @@ test('a setup screen stays open when there is no dashboard', async () => {
     const app = await renderSettings({ config: { dashboards: [] } });
     await advanceSeconds(180);
     expect(app.getPathname()).toBe('/settings');
+});
+
+test('input in a hidden tab does not suspend the timeout', async () => {
+    const app = await renderApp({ route: '/hub', config: { dashboards: [KITCHEN] } });
+    await enterText('Hub address', 'h');
+    await pressControl('tab', 'Settings');
+
+    await advanceTime(121_000, 1000);
+
+    expect(app.getPathname()).toBe('/');
 });
