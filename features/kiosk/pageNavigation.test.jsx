@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { ENERGY } from '../../test/helpers/configFixtures';
-import { renderKiosk, touchScreen } from '../../test/helpers/kioskDriver';
+import { getVisibleDashboardUrl, renderKiosk, touchScreen } from '../../test/helpers/kioskDriver';
 import { advanceTime, pressButton } from '../../test/helpers/renderApp';
 
 const SUB_PAGE_URL = `${ENERGY.url}/solar`;
@@ -64,6 +64,17 @@ test.each([EXTERNAL_URL, 'http://grafana.local:8096/'])(
         expect(queryBackButton()).toBeNull();
     },
 );
+
+test('a dead link returns to the dashboard with no error card', async () => {
+    const { webViews } = await renderKiosk({
+        respond: (url) => url === EXTERNAL_URL && { failure: 'unknownHost' },
+    });
+
+    await tapLink(webViews, EXTERNAL_URL);
+    await advanceTime(100);
+
+    expect(getVisibleDashboardUrl()).toBe(ENERGY.url);
+});
 
 test('a sub-page of the dashboard shows no button', async () => {
     const { webViews } = await renderKiosk();

@@ -4,7 +4,7 @@ import useServices from '../../../hooks/useServices';
 
 /**
  * Reads a dashboard's Basic login from the keychain. Returns `{ username, password }`, null when
- * there is none, and undefined while reading.
+ * there is none, and undefined while reading or after a failed read.
  */
 export default function useBasicLogin({ basicLoginRef, url } = {}) {
     const { basicLogins, debugLog } = useServices();
@@ -15,11 +15,8 @@ export default function useBasicLogin({ basicLoginRef, url } = {}) {
         let isCurrent = true;
         basicLogins
             .readLogin({ basicLoginRef, url })
-            .catch((error) => {
-                debugLog.logError('Storage', error);
-                return null;
-            })
-            .then((login) => isCurrent && setResult({ basicLoginRef, url, login }));
+            .then((login) => isCurrent && setResult({ basicLoginRef, url, login }))
+            .catch((error) => debugLog.logError('Storage', error));
         return () => {
             isCurrent = false;
         };

@@ -10,11 +10,10 @@ import useProGate from '../../subscription/hooks/useProGate';
  */
 export default function useDashboardActions({ id, name }, status) {
     const router = useRouter();
-    const { showPanel } = useAppNavigation();
+    const { openSignIn, showDashboard } = useAppNavigation();
     const { configStore, toasts } = useServices();
     const { openUpgrade } = useProGate();
     const openEditor = () => router.navigate(`/dashboard-editor?dashboardId=${id}`);
-    const openSignIn = () => router.navigate(`/home-server?dashboardId=${id}`);
 
     async function activateDashboard() {
         if (await configStore.updateSettings({ activeDashboardId: id })) {
@@ -25,10 +24,10 @@ export default function useDashboardActions({ id, name }, status) {
     if (status.isLocked)
         return [{ label: 'Unlock with Pro', icon: 'unlock', onPress: openUpgrade }];
     return [
-        status.needsSignIn && { label: 'Sign in', icon: 'log-in', onPress: openSignIn },
+        status.needsSignIn && { label: 'Sign in', icon: 'log-in', onPress: () => openSignIn(id) },
         status.needsBasicLogin && { label: 'Enter login', icon: 'key', onPress: openEditor },
         status.isActive
-            ? { label: 'Show', icon: 'maximize', onPress: showPanel }
+            ? { label: 'Show', icon: 'maximize', onPress: () => showDashboard(id) }
             : { label: 'Set active', icon: 'check-circle', onPress: activateDashboard },
         { label: 'Edit', icon: 'edit-2', onPress: openEditor },
     ].filter(Boolean);

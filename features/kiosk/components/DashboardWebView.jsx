@@ -34,7 +34,7 @@ const KIOSK_WEB_VIEW_PROPS = {
 
 /** Translates between one native web view and the events of its page status. */
 export default function DashboardWebView({ dashboard, pageScript, phase, isVisible, dispatch }) {
-    const { WebView, debugLog } = useServices();
+    const { WebView, debugLog, toasts } = useServices();
     const kioskStore = useKioskStore();
     const isShowing = useKioskState((state) => state.isShowing);
     const webViewRef = useRef(null);
@@ -43,6 +43,7 @@ export default function DashboardWebView({ dashboard, pageScript, phase, isVisib
     const basicLogin = useBasicLogin(dashboard);
 
     const injectScript = (script) => webViewRef.current?.injectJavaScript(script);
+    const getIsInteracting = () => isVisible && kioskStore.getState().display.isInteracting;
     const reportFailure = (code) => dispatch({ type: 'failureDetected', code });
 
     function reportRendererFailure(code) {
@@ -98,9 +99,14 @@ export default function DashboardWebView({ dashboard, pageScript, phase, isVisib
         }
     }
 
-    function handleNavigationStateChange({ url }) {
-        const { isInteracting } = kioskStore.getState().display;
-        dispatch({ type: 'urlChanged', url, isInteracting: isVisible && isInteracting });
+    function handleError({ nativeEvent }) {
+        if (phase === 'loaded' && getIsInteracting()) {
+            // A tapped link failed, which says nothing about the dashboard.
+            toasts.showToast('That link couldn’t be opened.', 'warning');
+            dispatch({ type: 'startPageRequested' });
+        } else {
+            reportFailure(classifyLoadError(nativeEvent));
+        }
     }
 
     // The first request needs the login, so the view waits for the keychain.
@@ -123,9 +129,11 @@ export default function DashboardWebView({ dashboard, pageScript, phase, isVisib
                     : undefined
             }
             onMessage={handleMessage}
-            onNavigationStateChange={handleNavigationStateChange}
+            onNavigationStateChange={({ url }) =>
+                dispatch({ type: 'urlChanged', url, isInteracting: getIsInteracting() })
+            }
             onLoad={() => dispatch({ type: 'loadEventReceived' })}
-            onError={({ nativeEvent }) => reportFailure(classifyLoadError(nativeEvent))}
+            onError={handleError}
             onHttpError={({ nativeEvent: { statusCode } }) =>
                 dispatch({ type: 'httpErrorReceived', statusCode })
             }

@@ -6,6 +6,7 @@ import PresenceDetector from '../../proximity/components/PresenceDetector';
 import useEffectiveConfig from '../../subscription/hooks/useEffectiveConfig';
 import useKeepAwake from '../hooks/useKeepAwake';
 import useKioskStore from '../hooks/useKioskStore';
+import useRequestedDashboard from '../hooks/useRequestedDashboard';
 import { isDimmingSuspended } from '../utils/dimmingRules';
 import DashboardStack from './DashboardStack';
 import DimmableSurface from './DimmableSurface';
@@ -19,6 +20,7 @@ export default function KioskScreen() {
     const isShowing = useIsForeground() && isFocused;
     const { keepAwake, proximityEnabled, proximitySensitivity } = config.settings;
 
+    useRequestedDashboard();
     useKeepAwake(isShowing && keepAwake);
     useEffect(() => {
         if (!isShowing) return undefined;

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
@@ -7,6 +6,7 @@ import Card from '../../../components/Card';
 import IconCircle from '../../../components/IconCircle';
 import Note from '../../../components/Note';
 import { colors, radii, spacing } from '../../../constants/theme';
+import useAppNavigation from '../../../hooks/useAppNavigation';
 import useLayoutMetrics from '../../../hooks/useLayoutMetrics';
 import { getUrlHost } from '../../../utils/httpUrl';
 import { describePageError } from '../utils/pageErrorText';
@@ -22,13 +22,9 @@ function getTitle(error, dashboardName) {
 
 /** `children` is the retry status, shown below Retry. */
 export default function PageErrorCard({ dashboard, error, onRetry, children }) {
-    const router = useRouter();
+    const { openSignIn } = useAppNavigation();
     const { gutter, isLandscape, isTablet } = useLayoutMetrics();
     const { icon, explanation } = describePageError(error);
-
-    function openSignIn() {
-        router.navigate({ pathname: '/home-server', params: { dashboardId: dashboard.id } });
-    }
 
     return (
         <PageCover footer={<Note icon="sliders" text={SETTINGS_HINT} isCentered />}>
@@ -61,7 +57,7 @@ export default function PageErrorCard({ dashboard, error, onRetry, children }) {
                     <Button
                         label="Sign in again"
                         icon="log-in"
-                        onPress={openSignIn}
+                        onPress={() => openSignIn(dashboard.id)}
                         style={styles.action}
                     />
                 ) : (

@@ -10,7 +10,9 @@ import useProGate from '../../../subscription/hooks/useProGate';
 function describeScript({ injectScript, templateId }, isPro) {
     const template = TEMPLATES[templateId];
     if (injectScript.trim() === '') return 'Hide menus or force dark mode';
-    if (injectScript === template.injectScript) return `Hides ${template.name}’s menus`;
+    if (injectScript === template.injectScript) {
+        return `${isPro ? 'Hides' : 'Can hide'} ${template.name}’s menus`;
+    }
     const lineCount = formatCount(injectScript.trim().split('\n').length, 'line');
     return isPro ? `${lineCount}, run after each load` : `${lineCount}, kept but not running`;
 }

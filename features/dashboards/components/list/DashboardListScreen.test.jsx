@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { buildCycle, ENERGY, HOMELAB, KITCHEN } from '../../../../test/helpers/configFixtures';
+import { getVisibleDashboardUrl } from '../../../../test/helpers/kioskDriver';
 import { enterText, pressButton, renderApp } from '../../../../test/helpers/renderApp';
 
 const THREE_DASHBOARDS = {
@@ -69,12 +70,12 @@ describe('actions', () => {
         expect(getBadgeLabels('Homelab')).toEqual(['Active']);
     });
 
-    test('Show returns to the Kiosk', async () => {
-        const app = await openList();
+    test('Show opens the Kiosk on that dashboard, also during a cycle', async () => {
+        await openList({ ...THREE_DASHBOARDS, cycle: buildCycle([ENERGY, KITCHEN]) });
 
         await pressButton('Show: Kitchen');
 
-        expect(app.getPathname()).toBe('/');
+        expect(getVisibleDashboardUrl()).toBe(KITCHEN.url);
     });
 
     test('an edit appears in the list after Save', async () => {
