@@ -35,13 +35,14 @@ export function createCameraAccessStore(services) {
         await preferences.writeValue(BLOCKED_FLAG_KEY, isProximityBlocked).catch(logError);
     }
 
-    async function checkAccess() {
+    async function checkAccess(isImport) {
         const permission = await camera.getPermission();
         store.setState({ permission });
         if (permission === 'granted') {
             await saveBlockedFlag(false);
         } else if (selectProximityEnabled(configStore.getState())) {
-            await saveBlockedFlag(true);
+            // System settings have no camera switch until the app has prompted once.
+            await saveBlockedFlag(!isImport || permission === 'denied');
             await configStore.updateSettings({ proximityEnabled: false });
         }
         store.setState({ hasFrontCamera: await camera.getHasFrontCamera() });
@@ -55,8 +56,8 @@ export function createCameraAccessStore(services) {
     }
 
     /** Reads the permission without prompting, and turns proximity off when it is missing. */
-    function refreshAccess() {
-        return enqueue(checkAccess).catch(logError);
+    function refreshAccess({ isImport = false } = {}) {
+        return enqueue(() => checkAccess(isImport)).catch(logError);
     }
 
     /** Prompts for the permission, and turns proximity on when it is granted. */
@@ -77,7 +78,7 @@ export function createCameraAccessStore(services) {
         // An imported file can turn proximity on without the switch and its prompt.
         const unsubscribeFromConfig = configStore.subscribe((state, previousState) => {
             if (selectProximityEnabled(state) && !selectProximityEnabled(previousState)) {
-                refreshAccess();
+                refreshAccess({ isImport: true });
             }
         });
 

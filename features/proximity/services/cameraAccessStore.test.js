@@ -24,12 +24,24 @@ async function startStore(permission) {
 }
 
 test('proximity that an import enables without the permission is turned off', async () => {
-    const { configStore, getIsEnabled, store } = await startStore('undetermined');
+    const { configStore, getIsEnabled } = await startStore('undetermined');
     await configStore.updateSettings({ proximityEnabled: true });
     await flushPromises();
     expect(getIsEnabled()).toBe(false);
-    expect(store.getState().isProximityBlocked).toBe(true);
 });
+
+test.each([
+    ['undetermined', false],
+    ['denied', true],
+])(
+    'an import with the permission %s sets isProximityBlocked to %s',
+    async (permission, expected) => {
+        const { configStore, store } = await startStore(permission);
+        await configStore.updateSettings({ proximityEnabled: true });
+        await flushPromises();
+        expect(store.getState().isProximityBlocked).toBe(expected);
+    },
+);
 
 test('a failure to read the permission is not a revocation', async () => {
     const { camera, configStore, getIsEnabled, store } = await startStore('granted');

@@ -60,7 +60,9 @@ export default function CustomTintSheet({ settings, onSave, onClose }) {
                         key={tints[0].name}
                         tints={tints}
                         selectedColor={previewColor}
-                        onSelect={(color) => setValue('color', color, { shouldValidate: true })}
+                        onSelect={(color) =>
+                            setValue('color', color, { shouldDirty: true, shouldValidate: true })
+                        }
                     />
                 ))}
             </View>
