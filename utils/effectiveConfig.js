@@ -3,7 +3,7 @@ import { colors } from '../constants/theme';
 
 /**
  * Returns the configuration that the Kiosk runs. This is the only place that applies the tier, and
- * it leaves the saved values alone. A saved dashboard that the result lacks is locked.
+ * it does not mutate `config`.
  */
 export function getEffectiveConfig(config, isPro) {
     const { dashboards, cycle, settings } = config;
@@ -23,4 +23,9 @@ export function getEffectiveConfig(config, isPro) {
             proximityEnabled: false,
         },
     };
+}
+
+/** Returns whether the tier of `effectiveConfig` excludes the saved dashboard `dashboardId`. */
+export function isDashboardLocked(effectiveConfig, dashboardId) {
+    return !effectiveConfig.dashboards.some(({ id }) => id === dashboardId);
 }

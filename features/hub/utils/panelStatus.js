@@ -1,3 +1,4 @@
+import { isDashboardLocked } from '../../../utils/effectiveConfig';
 import { getUrlHost } from '../../../utils/httpUrl';
 
 /**
@@ -48,7 +49,6 @@ export function buildPanelStatus({
     appVersion,
 }) {
     const failingDashboard = config.dashboards.find(({ id }) => errorCodes.has(id));
-    const unlockedIds = effectiveConfig.dashboards.map(({ id }) => id);
     return {
         ...getActivityFields(kioskStatus, effectiveConfig),
         pageError: failingDashboard
@@ -62,7 +62,7 @@ export function buildPanelStatus({
             id,
             name,
             templateId,
-            isLocked: !unlockedIds.includes(id),
+            isLocked: isDashboardLocked(effectiveConfig, id),
         })),
     };
 }

@@ -13,6 +13,7 @@ import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
 import useConfig from '../../../hooks/useConfig';
 import useServices from '../../../hooks/useServices';
+import { isDashboardLocked } from '../../../utils/effectiveConfig';
 import useKioskStore from '../../kiosk/hooks/useKioskStore';
 import { getKioskStatus } from '../../kiosk/utils/kioskStatus';
 import useEffectiveConfig from '../../subscription/hooks/useEffectiveConfig';
@@ -25,10 +26,13 @@ const REPORT_FILE = { baseName: 'diagnostics', extension: 'txt', mimeType: 'text
 
 function usePageStatuses() {
     const pages = useStore(useKioskStore(), (state) => getKioskStatus(state).pages);
-    const unlockedIds = useEffectiveConfig().dashboards.map(({ id }) => id);
+    const effectiveConfig = useEffectiveConfig();
     return useConfig().dashboards.map((dashboard) => ({
         dashboard,
-        ...describePageStatus(pages[dashboard.id], !unlockedIds.includes(dashboard.id)),
+        ...describePageStatus(
+            pages[dashboard.id],
+            isDashboardLocked(effectiveConfig, dashboard.id),
+        ),
     }));
 }
 

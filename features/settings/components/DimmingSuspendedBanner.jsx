@@ -1,14 +1,15 @@
 import { useRouter } from 'expo-router';
 
 import Banner from '../../../components/Banner';
+import { isDimmingSuspended } from '../../kiosk/utils/dimmingRules';
 import useEffectiveConfig from '../../subscription/hooks/useEffectiveConfig';
 
 /** Explains why the dimming settings have no effect while a cycle keeps the display awake. */
 export default function DimmingSuspendedBanner() {
     const router = useRouter();
-    const { cycle } = useEffectiveConfig();
+    const effectiveConfig = useEffectiveConfig();
 
-    if (!cycle.enabled || cycle.dimMode !== 'disabledWhileCycling') return null;
+    if (!isDimmingSuspended(effectiveConfig)) return null;
     return (
         <Banner
             tone="accent"

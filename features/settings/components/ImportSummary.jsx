@@ -4,7 +4,7 @@ import Note from '../../../components/Note';
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
-import { getEffectiveConfig } from '../../../utils/effectiveConfig';
+import { getEffectiveConfig, isDashboardLocked } from '../../../utils/effectiveConfig';
 import { formatCount } from '../../../utils/formatting';
 import useIsPro from '../../subscription/hooks/useIsPro';
 import { listDashboardChanges } from '../utils/configDiff';
@@ -28,7 +28,7 @@ export default function ImportSummary({ currentConfig, nextConfig, addressLogins
     const warningText = getWarningText(removedCount, scriptedDashboards.length);
     const lockedIds = nextConfig.dashboards
         .map(({ id }) => id)
-        .filter((id) => !effectiveConfig.dashboards.some((dashboard) => dashboard.id === id));
+        .filter((id) => isDashboardLocked(effectiveConfig, id));
     const addressLoginIds = addressLogins.map(({ dashboardId }) => dashboardId);
 
     const dashboardsSection = (
