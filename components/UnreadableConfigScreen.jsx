@@ -3,9 +3,8 @@ import { useState } from 'react';
 import useServices from '../hooks/useServices';
 import useTimeout from '../hooks/useTimeout';
 import Button from './Button';
-import Confirmation from './Confirmation';
+import ConfirmationSheet from './ConfirmationSheet';
 import Screen from './Screen';
-import Sheet from './Sheet';
 import StatusMessage from './StatusMessage';
 
 const RETRY_DELAY_MS = 10_000;
@@ -54,14 +53,13 @@ export default function UnreadableConfigScreen({ status }) {
                 />
             </StatusMessage>
             {isConfirming && (
-                <Sheet title="Start over?" onClose={closeSheet}>
-                    <Confirmation
-                        message="You’ll set up your dashboards again. A copy of the old data stays on this device."
-                        confirmLabel="Start with a new setup"
-                        onConfirm={resetConfig}
-                        onCancel={closeSheet}
-                    />
-                </Sheet>
+                <ConfirmationSheet
+                    title="Start over?"
+                    onClose={closeSheet}
+                    message="You’ll set up your dashboards again. A copy of the old data stays on this device."
+                    confirmLabel="Start with a new setup"
+                    onConfirm={resetConfig}
+                />
             )}
         </Screen>
     );

@@ -2,11 +2,10 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import Confirmation from '../../../components/Confirmation';
+import ConfirmationSheet from '../../../components/ConfirmationSheet';
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
-import Sheet from '../../../components/Sheet';
 import SwitchRow from '../../../components/SwitchRow';
 import useServices from '../../../hooks/useServices';
 import usePinStore from '../hooks/usePinStore';
@@ -45,14 +44,13 @@ export default function AccessSection() {
                 )}
             </RowGroup>
             {isConfirmingRemoval && (
-                <Sheet title="Remove the PIN?" onClose={closeSheet}>
-                    <Confirmation
-                        message="Anyone who knows the gesture will be able to open Settings and change this panel."
-                        confirmLabel="Remove PIN"
-                        onConfirm={removePin}
-                        onCancel={closeSheet}
-                    />
-                </Sheet>
+                <ConfirmationSheet
+                    title="Remove the PIN?"
+                    onClose={closeSheet}
+                    message="Anyone who knows the gesture will be able to open Settings and change this panel."
+                    confirmLabel="Remove PIN"
+                    onConfirm={removePin}
+                />
             )}
         </Section>
     );

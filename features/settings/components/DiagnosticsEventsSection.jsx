@@ -5,11 +5,10 @@ import { useStore } from 'zustand';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
-import Confirmation from '../../../components/Confirmation';
+import ConfirmationSheet from '../../../components/ConfirmationSheet';
 import IconCircle from '../../../components/IconCircle';
 import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
-import Sheet from '../../../components/Sheet';
 import StatusMessage from '../../../components/StatusMessage';
 import { spacing } from '../../../constants/theme';
 import useServices from '../../../hooks/useServices';
@@ -88,14 +87,13 @@ export default function DiagnosticsEventsSection() {
                 </Card>
             )}
             {isConfirming && (
-                <Sheet title="Clear all events?" onClose={closeSheet}>
-                    <Confirmation
-                        message="They can’t be brought back. Share the report first if you’re asking someone for help."
-                        confirmLabel="Clear"
-                        onConfirm={clearEntries}
-                        onCancel={closeSheet}
-                    />
-                </Sheet>
+                <ConfirmationSheet
+                    title="Clear all events?"
+                    onClose={closeSheet}
+                    message="They can’t be brought back. Share the report first if you’re asking someone for help."
+                    confirmLabel="Clear"
+                    onConfirm={clearEntries}
+                />
             )}
         </Section>
     );

@@ -1,8 +1,7 @@
-import Confirmation from '../../../components/Confirmation';
+import ConfirmationSheet from '../../../components/ConfirmationSheet';
 import Note from '../../../components/Note';
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
-import Sheet from '../../../components/Sheet';
 import useConfig from '../../../hooks/useConfig';
 import { serializeExportFile } from '../../../utils/exportFile';
 import useFileSharing from '../hooks/useFileSharing';
@@ -19,31 +18,30 @@ export default function ExportSheet({ onClose }) {
     }
 
     return (
-        <Sheet title="Export this setup" onClose={onClose}>
-            <Confirmation
-                message="One file to keep as a backup, or to set up another panel."
-                confirmLabel="Share file"
-                confirmVariant="primary"
-                isBusy={isSharing}
-                onConfirm={exportConfig}
-                onCancel={onClose}
-            >
-                <RowGroup>
-                    <Row
-                        icon="file-text"
-                        tone="warning"
-                        title="In the file"
-                        subtitle="Settings, page scripts and full addresses, with any keys in them"
-                    />
-                    <Row
-                        icon="shield"
-                        tone="active"
-                        title="Not in the file"
-                        subtitle="Everything in the keychain: sign-ins, passwords and the PIN"
-                    />
-                </RowGroup>
-                {shareError && <Note isError text={shareError} />}
-            </Confirmation>
-        </Sheet>
+        <ConfirmationSheet
+            title="Export this setup"
+            onClose={onClose}
+            message="One file to keep as a backup, or to set up another panel."
+            confirmLabel="Share file"
+            confirmVariant="primary"
+            isBusy={isSharing}
+            onConfirm={exportConfig}
+        >
+            <RowGroup>
+                <Row
+                    icon="file-text"
+                    tone="warning"
+                    title="In the file"
+                    subtitle="Settings, page scripts and full addresses, with any keys in them"
+                />
+                <Row
+                    icon="shield"
+                    tone="active"
+                    title="Not in the file"
+                    subtitle="Everything in the keychain: sign-ins, passwords and the PIN"
+                />
+            </RowGroup>
+            {shareError && <Note isError text={shareError} />}
+        </ConfirmationSheet>
     );
 }

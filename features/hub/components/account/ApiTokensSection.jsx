@@ -8,7 +8,7 @@ import useInlineTimeFormat from '../../hooks/useInlineTimeFormat';
 import useOwnerApi from '../../hooks/useOwnerApi';
 import useOwnerQuery from '../../hooks/useOwnerQuery';
 import { QUERY_KEYS } from '../../services/ownerQueries';
-import ConfirmationSheet from '../ConfirmationSheet';
+import HubConfirmationSheet from '../HubConfirmationSheet';
 import QueryRows from '../QueryRows';
 import NewApiTokenSheet from './NewApiTokenSheet';
 
@@ -59,7 +59,7 @@ export default function ApiTokensSection() {
                 <NewApiTokenSheet onCreated={query.refetch} onClose={() => setIsCreating(false)} />
             )}
             {tokenToRevoke && (
-                <ConfirmationSheet
+                <HubConfirmationSheet
                     title={`Revoke “${tokenToRevoke.name}”?`}
                     message="Any automation that uses this token stops working."
                     confirmLabel="Revoke token"

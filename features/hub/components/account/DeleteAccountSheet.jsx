@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
 import Banner from '../../../../components/Banner';
-import Confirmation from '../../../../components/Confirmation';
+import ConfirmationSheet from '../../../../components/ConfirmationSheet';
 import FormTextField from '../../../../components/FormTextField';
-import Sheet from '../../../../components/Sheet';
 import useServices from '../../../../hooks/useServices';
 import useHubForm from '../../hooks/useHubForm';
 import useOwnerApi from '../../hooks/useOwnerApi';
@@ -25,23 +24,22 @@ export default function DeleteAccountSheet({ onDeleted, onClose }) {
         },
     });
     return (
-        <Sheet title="Delete your account?" onClose={onClose}>
-            <Confirmation
-                message="Every panel is unpaired, and the hub deletes your backups, activity and API tokens for good. The panels keep their dashboards."
-                confirmLabel="Delete for good"
-                isBusy={form.isSubmitting}
-                onConfirm={form.submitForm}
-                onCancel={onClose}
-            >
-                <FormTextField
-                    control={form.control}
-                    name="currentPassword"
-                    label="Current password"
-                    kind="password"
-                    icon="lock"
-                />
-                {form.formError ? <Banner tone="error" message={form.formError} /> : null}
-            </Confirmation>
-        </Sheet>
+        <ConfirmationSheet
+            title="Delete your account?"
+            onClose={onClose}
+            message="Every panel is unpaired, and the hub deletes your backups, activity and API tokens for good. The panels keep their dashboards."
+            confirmLabel="Delete for good"
+            isBusy={form.isSubmitting}
+            onConfirm={form.submitForm}
+        >
+            <FormTextField
+                control={form.control}
+                name="currentPassword"
+                label="Current password"
+                kind="password"
+                icon="lock"
+            />
+            {form.formError ? <Banner tone="error" message={form.formError} /> : null}
+        </ConfirmationSheet>
     );
 }

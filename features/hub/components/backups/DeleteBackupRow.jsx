@@ -4,7 +4,7 @@ import Row from '../../../../components/Row';
 import useAppNavigation from '../../../../hooks/useAppNavigation';
 import useServices from '../../../../hooks/useServices';
 import useOwnerApi from '../../hooks/useOwnerApi';
-import ConfirmationSheet from '../ConfirmationSheet';
+import HubConfirmationSheet from '../HubConfirmationSheet';
 
 export default function DeleteBackupRow({ backupId }) {
     const { toasts } = useServices();
@@ -26,7 +26,7 @@ export default function DeleteBackupRow({ backupId }) {
                 onPress={() => setIsConfirming(true)}
             />
             {isConfirming && (
-                <ConfirmationSheet
+                <HubConfirmationSheet
                     title="Delete this backup?"
                     message="It’s removed from the hub for good. A copy in your storage bucket, if you set one up, stays there."
                     confirmLabel="Delete"

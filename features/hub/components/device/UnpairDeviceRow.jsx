@@ -3,7 +3,7 @@ import { useState } from 'react';
 import Row from '../../../../components/Row';
 import useServices from '../../../../hooks/useServices';
 import useHub from '../../hooks/useHub';
-import ConfirmationSheet from '../ConfirmationSheet';
+import HubConfirmationSheet from '../HubConfirmationSheet';
 
 const HUB_NOT_NOTIFIED_MESSAGE =
     'Unpaired here, but the hub didn’t answer. Remove this panel from its list later.';
@@ -29,7 +29,7 @@ export default function UnpairDeviceRow({ name }) {
                 onPress={() => setIsConfirming(true)}
             />
             {isConfirming && (
-                <ConfirmationSheet
+                <HubConfirmationSheet
                     title="Unpair this panel?"
                     message="It stops reporting to the hub and taking its commands. Its dashboards stay here, and its backups stay on the hub."
                     confirmLabel="Unpair"

@@ -10,7 +10,7 @@ import useClipboardCopy from '../../hooks/useClipboardCopy';
 import useHubMutation from '../../hooks/useHubMutation';
 import useOwnerApi from '../../hooks/useOwnerApi';
 import usePanelActions from '../../hooks/usePanelActions';
-import ConfirmationSheet from '../ConfirmationSheet';
+import HubConfirmationSheet from '../HubConfirmationSheet';
 import RenamePanelSheet from './RenamePanelSheet';
 
 export default function PanelSettingsSection({ panel }) {
@@ -58,7 +58,7 @@ export default function PanelSettingsSection({ panel }) {
             </RowGroup>
             {openSheet === 'rename' && <RenamePanelSheet panel={panel} onClose={closeSheet} />}
             {openSheet === 'unpair' && (
-                <ConfirmationSheet
+                <HubConfirmationSheet
                     title={`Unpair ${panel.name}?`}
                     message="You’ll no longer see or control it from here. It keeps its dashboards, and its backups stay on the hub."
                     confirmLabel="Unpair"

@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import Banner from '../../../components/Banner';
-import Confirmation from '../../../components/Confirmation';
-import Sheet from '../../../components/Sheet';
+import ConfirmationSheet from '../../../components/ConfirmationSheet';
 import useHubState from '../hooks/useHubState';
 import { describeHubError } from '../utils/hubErrorText';
 
@@ -10,7 +9,7 @@ import { describeHubError } from '../utils/hubErrorText';
  * Asks before the async `onConfirm`, and stays open to show its failure. `onSuccess` may navigate,
  * because it is not called once the sheet has been closed.
  */
-export default function ConfirmationSheet({
+export default function HubConfirmationSheet({
     title,
     message,
     confirmLabel,
@@ -27,16 +26,15 @@ export default function ConfirmationSheet({
     }
 
     return (
-        <Sheet title={title} onClose={onClose}>
-            <Confirmation
-                message={message}
-                confirmLabel={confirmLabel}
-                isBusy={isPending}
-                onConfirm={() => mutate(undefined, { onSuccess: handleSuccess })}
-                onCancel={onClose}
-            >
-                {error && <Banner tone="error" message={describeHubError(error, hubUrl)} />}
-            </Confirmation>
-        </Sheet>
+        <ConfirmationSheet
+            title={title}
+            onClose={onClose}
+            message={message}
+            confirmLabel={confirmLabel}
+            isBusy={isPending}
+            onConfirm={() => mutate(undefined, { onSuccess: handleSuccess })}
+        >
+            {error && <Banner tone="error" message={describeHubError(error, hubUrl)} />}
+        </ConfirmationSheet>
     );
 }
