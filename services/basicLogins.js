@@ -9,6 +9,14 @@ const getLoginKey = (basicLoginRef) => `basicLogin.${basicLoginRef}`;
 
 /** HTTP Basic logins in the keychain. Each is bound to the origin that it was entered for. */
 export function createBasicLogins({ keychain, debugLog }) {
+    /** Resolves a new `basicLoginRef`, so that an edited login is a change of its dashboard. */
+    async function createLogin(url, { username, password }) {
+        const basicLoginRef = randomUUID();
+        const login = { origin: getUrlOrigin(url), username, password };
+        await keychain.writeValue(getLoginKey(basicLoginRef), login);
+        return basicLoginRef;
+    }
+
     function removeLogin(basicLoginRef) {
         return keychain
             .removeValue(getLoginKey(basicLoginRef))
@@ -16,8 +24,6 @@ export function createBasicLogins({ keychain, debugLog }) {
     }
 
     return {
-        removeLogin,
-
         /** Resolves null when the keychain has no login for the dashboard's current origin. */
         async readLogin({ basicLoginRef, url }) {
             if (!basicLoginRef) return null;
@@ -26,12 +32,23 @@ export function createBasicLogins({ keychain, debugLog }) {
             return { username: login.username, password: login.password };
         },
 
-        /** Resolves a new `basicLoginRef`, so that an edited login is a change of its dashboard. */
-        async createLogin(url, { username, password }) {
-            const basicLoginRef = randomUUID();
-            const login = { origin: getUrlOrigin(url), username, password };
-            await keychain.writeValue(getLoginKey(basicLoginRef), login);
-            return basicLoginRef;
+        /**
+         * Stores each `{ url, basicAuth }` of `logins`, then resolves the boolean result of
+         * `saveConfig(basicLoginRefs)`. Unless that is true, the new logins are removed again.
+         * Rejects when a keychain write fails.
+         */
+        async saveWithLogins(logins, saveConfig) {
+            const basicLoginRefs = [];
+            let isSaved = false;
+            try {
+                for (const { url, basicAuth } of logins) {
+                    basicLoginRefs.push(await createLogin(url, basicAuth));
+                }
+                isSaved = await saveConfig(basicLoginRefs);
+                return isSaved;
+            } finally {
+                if (!isSaved) await Promise.all(basicLoginRefs.map(removeLogin));
+            }
         },
 
         removeUnusedLogins(dashboards, previousDashboards) {

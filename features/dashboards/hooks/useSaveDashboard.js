@@ -15,24 +15,19 @@ export default function useSaveDashboard(savedDashboard) {
     // With one id per editor, a repeated submit cannot add a second dashboard.
     const [id] = useState(() => savedDashboard?.id ?? randomUUID());
 
-    async function createLogin(url, { username, password }) {
-        try {
-            return await basicLogins.createLogin(url, { username, password });
-        } catch (error) {
-            debugLog.logError('Storage', error);
-            toasts.showToast(KEYCHAIN_FAILURE_MESSAGE, 'error');
-            return null;
-        }
-    }
-
     return async function saveDashboard(values) {
         const fields = { id, ...buildDashboardFields(values, savedDashboard) };
         if (!values.username) return configStore.saveDashboard(fields);
 
-        const basicLoginRef = await createLogin(fields.url, values);
-        if (!basicLoginRef) return false;
-        const isSaved = await configStore.saveDashboard({ ...fields, basicLoginRef });
-        if (!isSaved) await basicLogins.removeLogin(basicLoginRef);
-        return isSaved;
+        const basicAuth = { username: values.username, password: values.password };
+        const saveConfig = ([basicLoginRef]) =>
+            configStore.saveDashboard({ ...fields, basicLoginRef });
+        try {
+            return await basicLogins.saveWithLogins([{ url: fields.url, basicAuth }], saveConfig);
+        } catch (error) {
+            debugLog.logError('Storage', error);
+            toasts.showToast(KEYCHAIN_FAILURE_MESSAGE, 'error');
+            return false;
+        }
     };
 }

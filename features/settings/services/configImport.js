@@ -24,20 +24,20 @@ export function keepCurrentLogins(importedConfig, currentConfig) {
  */
 export async function applyImport({ config, addressLogins }, services) {
     const { basicLogins, configStore, debugLog, toasts } = services;
-    const createdRefs = [];
-    let isApplied = false;
-    try {
+
+    function saveConfig(basicLoginRefs) {
         let nextConfig = config;
-        for (const { dashboardId, url, basicAuth } of addressLogins) {
-            const basicLoginRef = await basicLogins.createLogin(url, basicAuth);
-            createdRefs.push(basicLoginRef);
-            nextConfig = upsertDashboard(nextConfig, { id: dashboardId, basicLoginRef });
+        for (const [index, { dashboardId: id }] of addressLogins.entries()) {
+            nextConfig = upsertDashboard(nextConfig, { id, basicLoginRef: basicLoginRefs[index] });
         }
-        isApplied = await configStore.updateConfig(() => nextConfig);
+        return configStore.updateConfig(() => nextConfig);
+    }
+
+    try {
+        return await basicLogins.saveWithLogins(addressLogins, saveConfig);
     } catch (error) {
         debugLog.logError('Import', error);
         toasts.showToast('Couldn’t save a login to the keychain. Nothing was changed.', 'error');
+        return false;
     }
-    if (!isApplied) await Promise.all(createdRefs.map(basicLogins.removeLogin));
-    return isApplied;
 }
