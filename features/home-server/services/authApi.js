@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { getUrlOrigin } from '../../../utils/httpUrl';
 import { parseJson } from '../../../utils/json';
+import { runWithTimeout } from '../../../utils/timeout';
 import { getCredentialRef } from '../utils/credentialRef';
 import { HomeServerError } from '../utils/homeServerError';
 
@@ -17,17 +18,15 @@ const refreshResponseSchema = z.object({
 const exchangeResponseSchema = refreshResponseSchema.required();
 
 async function sendRequest(url, options) {
-    const controller = new AbortController();
-    const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
     try {
-        const response = await fetch(url, { ...options, signal: controller.signal });
-        return { status: response.status, url: response.url, text: await response.text() };
+        return await runWithTimeout(REQUEST_TIMEOUT_MS, async (signal) => {
+            const response = await fetch(url, { ...options, signal });
+            return { status: response.status, url: response.url, text: await response.text() };
+        });
     } catch (error) {
         // `fetch` has no error code that tells an untrusted certificate from a closed port.
         const code = url.startsWith('https:') ? 'unreachableOverTls' : 'unreachable';
         throw new HomeServerError(code, `Request to ${url} failed: ${error.message}`);
-    } finally {
-        clearTimeout(timeout);
     }
 }
 

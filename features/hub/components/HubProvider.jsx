@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import useServices from '../../../hooks/useServices';
 import useTimeout from '../../../hooks/useTimeout';
+import { createQueryClient } from '../../../services/queryClient';
 import useHub from '../hooks/useHub';
 import useHubState from '../hooks/useHubState';
 import useOwnerConnection from '../hooks/useOwnerConnection';
@@ -10,7 +11,6 @@ import usePanelConnection from '../hooks/usePanelConnection';
 import { createHubActions } from '../services/hubActions';
 import { HubContext } from '../services/hubContext';
 import { createHubStore } from '../services/hubStore';
-import { createOwnerQueryClient } from '../services/ownerQueries';
 
 const KEYCHAIN_RETRY_MS = 60_000;
 
@@ -36,7 +36,7 @@ function HubConnections() {
 export default function HubProvider({ children }) {
     const services = useServices();
     const [hub] = useState(() => createHub(services));
-    const [queryClient] = useState(createOwnerQueryClient);
+    const [queryClient] = useState(createQueryClient);
     return (
         <HubContext value={hub}>
             <QueryClientProvider client={queryClient}>

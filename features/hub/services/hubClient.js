@@ -1,6 +1,8 @@
 import createClient from 'openapi-fetch';
 import { z } from 'zod';
 
+import { runWithTimeout } from '../../../utils/timeout';
+
 // Longer than the 5 s for which the hub waits for a panel's acknowledgement.
 export const REQUEST_TIMEOUT_MS = 10_000;
 
@@ -61,12 +63,11 @@ export function createHubClient({ hubUrl, token, onTokenRefused }) {
     });
 
     return async function sendRequest(method, path, options) {
-        const controller = new AbortController();
-        const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-        const { data, error, response } = await client
-            .request(method, path, { ...options, signal: controller.signal })
-            .catch((cause) => Promise.reject(createTransportError(cause, controller.signal)))
-            .finally(() => clearTimeout(timeout));
+        const { data, error, response } = await runWithTimeout(REQUEST_TIMEOUT_MS, (signal) =>
+            client
+                .request(method, path, { ...options, signal })
+                .catch((cause) => Promise.reject(createTransportError(cause, signal))),
+        );
         if (response.ok) return data;
 
         const hubError = createResponseError(response, error);

@@ -1,7 +1,8 @@
-import { QueryClient, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import useServices from '../../../hooks/useServices';
+import { createQueryClient } from '../../../services/queryClient';
 import { LOG_SOURCE } from '../services/entitlementStore';
 
 export const PRODUCT_TIMEOUT_MS = 15_000;
@@ -22,7 +23,7 @@ function fetchProduct(billing) {
 /** Queries the localized price. Each mount has its own cache, so a stale price is never shown. */
 export default function useProduct() {
     const { billing, debugLog } = useServices();
-    const [queryClient] = useState(() => new QueryClient());
+    const [queryClient] = useState(() => createQueryClient({ gcTime: 0 }));
 
     async function queryProduct() {
         try {
@@ -33,14 +34,5 @@ export default function useProduct() {
         }
     }
 
-    return useQuery(
-        {
-            queryKey: ['product'],
-            queryFn: queryProduct,
-            networkMode: 'always',
-            retry: false,
-            gcTime: 0,
-        },
-        queryClient,
-    );
+    return useQuery({ queryKey: ['product'], queryFn: queryProduct }, queryClient);
 }
