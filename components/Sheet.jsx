@@ -7,7 +7,7 @@ import useLayoutMetrics from '../hooks/useLayoutMetrics';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
-const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
+export const MODAL_ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 
 /**
  * A bottom sheet on phones and a centred dialog on tablets, open for as long as it is mounted.
@@ -21,7 +21,7 @@ export default function Sheet({ title, onClose, children }) {
             transparent
             statusBarTranslucent
             navigationBarTranslucent
-            supportedOrientations={ORIENTATIONS}
+            supportedOrientations={MODAL_ORIENTATIONS}
             onRequestClose={onClose}
         >
             <Pressable aria-hidden accessible={false} onPress={onClose} style={styles.backdrop} />

@@ -15,3 +15,5 @@ export const BRIGHTNESS_RANGE = { min: 0, max: 1 };
 export const AWAY_SEC_RANGE = { min: 5, max: 300 };
 export const CYCLE_DURATION_SEC_RANGE = { min: 10, max: 3600 };
 export const RELOAD_INTERVAL_SEC_RANGE = { min: 60, max: 86_400 };
+
+export const IDLE_PRESETS_SEC = [30, 60, 120, 300, 600];

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Button from '../../../components/Button';
 import RowContent from '../../../components/RowContent';
+import { MODAL_ORIENTATIONS } from '../../../components/Sheet';
 import StatusMessage from '../../../components/StatusMessage';
 import { colors, spacing } from '../../../constants/theme';
 import useServices from '../../../hooks/useServices';
@@ -56,7 +57,7 @@ export default function LoginModal({ request, onCallback, onCancel, onError }) {
             backdropColor={colors.surface}
             statusBarTranslucent
             navigationBarTranslucent
-            supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+            supportedOrientations={MODAL_ORIENTATIONS}
             onRequestClose={onCancel}
         >
             <View style={[styles.modal, safeAreaStyle]} onAccessibilityEscape={onCancel}>

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 
 import useIsForeground from '../../../hooks/useIsForeground';
 import useServices from '../../../hooks/useServices';
+import { LOG_SOURCE } from '../constants';
 import { startOwnerConnection } from '../services/ownerConnection';
 import useHub from './useHub';
 import useHubState from './useHubState';
@@ -33,6 +34,6 @@ export default function useOwnerConnection() {
     const shouldSignOut = Boolean(token) && isPaired && pathname === '/';
     useEffect(() => {
         if (shouldSignOut)
-            hubActions.signOut().catch((error) => services.debugLog.logError('Hub', error));
+            hubActions.signOut().catch((error) => services.debugLog.logError(LOG_SOURCE, error));
     }, [shouldSignOut, hubActions, services]);
 }

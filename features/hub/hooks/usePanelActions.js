@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { QUERY_KEYS } from '../services/ownerQueries';
+import { QUERY_KEYS } from '../constants';
 import useOwnerApi from './useOwnerApi';
 
 /** The owner's changes to one panel. Each resolves once the panel list shows it. */

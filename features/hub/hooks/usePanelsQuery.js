@@ -1,4 +1,4 @@
-import { QUERY_KEYS } from '../services/ownerQueries';
+import { QUERY_KEYS } from '../constants';
 import useOwnerQuery from './useOwnerQuery';
 
 export default function usePanelsQuery() {

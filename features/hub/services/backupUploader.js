@@ -1,6 +1,7 @@
 import { getBackoffDelay } from '../../../utils/backoff';
 import { serializeExportFile } from '../../../utils/exportFile';
 import { createSerialQueue } from '../../../utils/serialQueue';
+import { LOG_SOURCE } from '../constants';
 import { createPanelApi } from './hubApi';
 
 export const BACKUP_DEBOUNCE_MS = 10_000;
@@ -38,7 +39,7 @@ export function startBackupUploader({ hubStore, services: { configStore, debugLo
         // The hub may have stored the file although its response was lost.
         uploadedText = null;
         failureCount += 1;
-        debugLog.logError('Hub', `Backup failed: ${error.message}`);
+        debugLog.logError(LOG_SOURCE, `Backup failed: ${error.message}`);
         hubStore.setState({ lastUpload: { error } });
         scheduleUpload(getBackoffDelay(failureCount, RETRY_BACKOFF));
     }

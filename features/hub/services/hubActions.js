@@ -1,8 +1,9 @@
+import { LOG_SOURCE } from '../constants';
 import { createOwnerApi, createPanelApi, createPublicApi } from './hubApi';
 
 /** The actions that change this device's hub credentials. Each rejects with a HubError. */
 export function createHubActions({ hubStore, debugLog }) {
-    const logError = (error) => debugLog.logError('Hub', error);
+    const logError = (error) => debugLog.logError(LOG_SOURCE, error);
 
     /** Discards a token whose response arrived after the address was changed from `issuerUrl`. */
     function saveIssuedToken(issuerUrl, credentials) {

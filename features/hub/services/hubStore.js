@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand';
 
 import { createSerialQueue } from '../../../utils/serialQueue';
+import { LOG_SOURCE } from '../constants';
 import { HubError } from './hubClient';
 
 const KEYCHAIN_KEY = 'hub';
@@ -38,7 +39,7 @@ export function createHubStore({ keychain, debugLog }) {
         lastUpload: null,
     }));
     const enqueue = createSerialQueue();
-    const logError = (error) => debugLog.logError('Hub', error);
+    const logError = (error) => debugLog.logError(LOG_SOURCE, error);
 
     async function loadCredentials() {
         store.setState({ status: 'loading' });

@@ -1,6 +1,6 @@
 import { createSerialQueue } from '../../../utils/serialQueue';
+import { QUERY_KEYS } from '../constants';
 import { openHubSocket } from './hubSocket';
-import { QUERY_KEYS } from './ownerQueries';
 
 function upsertPanel(panels, panel) {
     return panels.some(({ id }) => id === panel.id)

@@ -1,8 +1,7 @@
+import { LOG_SOURCE } from '../constants';
 import { createPanelApi } from './hubApi';
 import { openHubSocket } from './hubSocket';
 import { observePanelStatus } from './statusObserver';
-
-const COMMAND_TYPES = ['wake_display', 'dim_display', 'reload_dashboard', 'show_dashboard'];
 
 /**
  * Reports this panel's status and carries out the hub's commands, without rendering anything.
@@ -30,7 +29,7 @@ export function startPanelConnection({ hubStore, kioskStore, services, isPro, ap
     });
 
     function logError(error) {
-        debugLog.logError('Hub', error);
+        debugLog.logError(LOG_SOURCE, error);
     }
 
     function sendEvent(eventName, payload) {
@@ -41,7 +40,7 @@ export function startPanelConnection({ hubStore, kioskStore, services, isPro, ap
 
     function handleCommand({ type, dashboardId }, acknowledge) {
         // A newer hub may know further commands. It reports an unacknowledged one as timed out.
-        if (!COMMAND_TYPES.includes(type)) return;
+        if (!kioskStore.commandNames.includes(type)) return;
         acknowledge(kioskStore.runCommand({ name: type, dashboardId }));
     }
 
@@ -54,7 +53,7 @@ export function startPanelConnection({ hubStore, kioskStore, services, isPro, ap
         const panelConnection = isConnected ? 'connected' : 'interrupted';
         if (panelConnection === hubStore.getState().panelConnection) return;
         hubStore.setState({ panelConnection });
-        debugLog.logInfo('Hub', isConnected ? 'Connected.' : 'No connection. Retrying.');
+        debugLog.logInfo(LOG_SOURCE, isConnected ? 'Connected.' : 'No connection. Retrying.');
         if (!isConnected) return;
 
         // The hub replays no events, so each side may have missed a change.

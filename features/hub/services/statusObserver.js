@@ -1,5 +1,6 @@
 import { getEffectiveConfig } from '../../../utils/effectiveConfig';
 import { getKioskStatus } from '../../kiosk/utils/kioskStatus';
+import { LOG_SOURCE } from '../constants';
 import { buildPanelStatus, trackPageErrors } from '../utils/panelStatus';
 
 // Android emits a battery event for the charger and the low threshold, but not for each percent.
@@ -49,7 +50,9 @@ export function observePanelStatus({ services, kioskStore, isPro, appVersion }, 
     }
 
     function pollPowerState() {
-        battery.getPowerState().then(updatePowerState, (error) => debugLog.logError('Hub', error));
+        battery
+            .getPowerState()
+            .then(updatePowerState, (error) => debugLog.logError(LOG_SOURCE, error));
     }
 
     pollPowerState();

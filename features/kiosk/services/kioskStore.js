@@ -54,6 +54,7 @@ export function createKioskStore({ configStore, debugLog }) {
     return {
         ...store,
         ...pageRegistry,
+        commandNames: Object.keys(commandHandlers),
         dispatchCycleEvent,
         dispatchDisplayEvent,
         reloadVisiblePage,

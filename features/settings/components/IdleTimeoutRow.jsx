@@ -1,11 +1,9 @@
 import Note from '../../../components/Note';
-import { IDLE_SEC_RANGE } from '../../../constants/limits';
+import { IDLE_PRESETS_SEC, IDLE_SEC_RANGE } from '../../../constants/limits';
 import useServices from '../../../hooks/useServices';
 import { formatDuration } from '../../../utils/formatting';
 import useEffectiveConfig from '../../subscription/hooks/useEffectiveConfig';
 import DurationRow from './DurationRow';
-
-const IDLE_PRESETS_SEC = [30, 60, 120, 300, 600];
 
 function describeOverride({ name, idleSecondsOverride }) {
     const duration = formatDuration(idleSecondsOverride);

@@ -1,11 +1,9 @@
 import Banner from '../../../../components/Banner';
 import DurationPicker from '../../../../components/DurationPicker';
-import { IDLE_SEC_RANGE } from '../../../../constants/limits';
+import { IDLE_PRESETS_SEC, IDLE_SEC_RANGE } from '../../../../constants/limits';
 import { TEMPLATES } from '../../../../constants/templates';
 import { formatDuration } from '../../../../utils/formatting';
 import OptionSheet from './OptionSheet';
-
-const PRESETS_SEC = [30, 60, 120, 300, 600];
 
 export default function IdleSheet({ form, onClose }) {
     const { templateId, idleSecondsOverride } = form.values;
@@ -26,7 +24,7 @@ export default function IdleSheet({ form, onClose }) {
             <DurationPicker
                 label="Dim after"
                 nullLabel="Same as Settings"
-                presets={PRESETS_SEC}
+                presets={IDLE_PRESETS_SEC}
                 range={IDLE_SEC_RANGE}
                 value={idleSecondsOverride}
                 onChange={selectTimeout}

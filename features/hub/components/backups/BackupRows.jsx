@@ -2,8 +2,8 @@ import { useRouter } from 'expo-router';
 
 import Row from '../../../../components/Row';
 import useTimeFormat from '../../../../hooks/useTimeFormat';
+import { QUERY_KEYS } from '../../constants';
 import usePagedOwnerQuery from '../../hooks/usePagedOwnerQuery';
-import { QUERY_KEYS } from '../../services/ownerQueries';
 import QueryRows from '../QueryRows';
 
 const EMPTY_ROW = {

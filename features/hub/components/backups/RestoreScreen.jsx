@@ -2,10 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { z } from 'zod';
 
 import Screen from '../../../../components/Screen';
+import { QUERY_KEYS } from '../../constants';
 import useOwnerQuery from '../../hooks/useOwnerQuery';
 import usePanelsQuery from '../../hooks/usePanelsQuery';
 import { HubError } from '../../services/hubClient';
-import { QUERY_KEYS } from '../../services/ownerQueries';
 import QueryContent from '../QueryContent';
 import BackupReviewScreen from './BackupReviewScreen';
 

@@ -1,8 +1,8 @@
 import Row from '../../../../components/Row';
 import Section from '../../../../components/Section';
 import useTimeFormat from '../../../../hooks/useTimeFormat';
+import { QUERY_KEYS } from '../../constants';
 import usePagedOwnerQuery from '../../hooks/usePagedOwnerQuery';
-import { QUERY_KEYS } from '../../services/ownerQueries';
 import { describeActivity } from '../../utils/activityText';
 import QueryRows from '../QueryRows';
 

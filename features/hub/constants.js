@@ -1,3 +1,5 @@
+export const LOG_SOURCE = 'Hub';
+
 export const QUERY_KEYS = {
     panels: ['panels'],
     activity: ['activity'],
