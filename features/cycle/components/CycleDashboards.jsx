@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import Button from '../../../components/Button';
@@ -9,16 +8,13 @@ import StatusMessage from '../../../components/StatusMessage';
 import { MIN_CYCLE_ENTRY_COUNT } from '../../../constants/limits';
 import { spacing } from '../../../constants/theme';
 import useDashboardLimit from '../../subscription/hooks/useDashboardLimit';
-import useProGate from '../../subscription/hooks/useProGate';
 import useCycleUpdate from '../hooks/useCycleUpdate';
 import { includeDashboard } from '../utils/cycleUpdates';
 import CycleEntryList from './CycleEntryList';
 import DashboardSummary from './DashboardSummary';
 
 function TooFewDashboardsCard() {
-    const router = useRouter();
-    const { isAtLimit } = useDashboardLimit();
-    const { openUpgrade } = useProGate();
+    const { openAddDashboard } = useDashboardLimit();
     return (
         <Card variant="dashed">
             <StatusMessage
@@ -26,11 +22,7 @@ function TooFewDashboardsCard() {
                 title="A cycle needs two dashboards"
                 message="Show the lights, then the energy graphs, then the weather, each for as long as you like."
             >
-                <Button
-                    label="Add a dashboard"
-                    icon="plus"
-                    onPress={isAtLimit ? openUpgrade : () => router.navigate('/add-dashboard')}
-                />
+                <Button label="Add a dashboard" icon="plus" onPress={openAddDashboard} />
             </StatusMessage>
         </Card>
     );

@@ -1,11 +1,10 @@
-import { useRouter } from 'expo-router';
-
 import Row from '../../../../components/Row';
+import useAppNavigation from '../../../../hooks/useAppNavigation';
 import useNeedsSignIn from '../../../home-server/hooks/useNeedsSignIn';
 
 /** Opens the Home Assistant sign-in, which works on the saved address and not the typed one. */
 export default function HomeAssistantRow({ savedDashboard, hasOriginChanged }) {
-    const router = useRouter();
+    const { openSignIn } = useAppNavigation();
     const needsSignIn = useNeedsSignIn(savedDashboard);
     const isAddressSaved = Boolean(savedDashboard) && !hasOriginChanged;
 
@@ -22,7 +21,7 @@ export default function HomeAssistantRow({ savedDashboard, hasOriginChanged }) {
             title="Home Assistant sign-in"
             {...describeSignIn()}
             disabled={!isAddressSaved}
-            onPress={() => router.navigate(`/home-server?dashboardId=${savedDashboard.id}`)}
+            onPress={() => openSignIn(savedDashboard.id)}
         />
     );
 }

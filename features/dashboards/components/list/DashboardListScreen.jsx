@@ -23,18 +23,17 @@ const CELL_PADDING = spacing.md / 2;
 export default function DashboardListScreen() {
     const router = useRouter();
     const { dashboards } = useConfig();
-    const { dashboardLimit, isAtLimit } = useDashboardLimit();
+    const { dashboardLimit, isAtLimit, openAddDashboard } = useDashboardLimit();
     const { isPro, badge, openUpgrade } = useProGate();
     const { isTablet, isLandscape } = useLayoutMetrics();
     const lockedCount = Math.max(0, dashboards.length - dashboardLimit);
     const isFull = isPro && isAtLimit;
     const cellStyle = [styles.cell, isLandscape && styles.halfCell];
-    const addDashboard = isAtLimit ? openUpgrade : () => router.navigate('/add-dashboard');
     const addProps = {
         label: 'Add dashboard',
         icon: 'plus',
         disabled: isFull,
-        onPress: addDashboard,
+        onPress: openAddDashboard,
     };
 
     if (dashboards.length === 0) {
@@ -97,7 +96,7 @@ export default function DashboardListScreen() {
                                 variant="dashed"
                                 label="Add another"
                                 accessibilityHint={badge}
-                                onPress={addDashboard}
+                                onPress={openAddDashboard}
                                 style={styles.addCard}
                             >
                                 <RowContent
