@@ -1,5 +1,9 @@
 import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
 import { set } from 'date-fns/set';
+
+// A day with no daylight saving change, on which every time of day exists.
+const REFERENCE_DATE = new Date(2020, 0, 15);
 
 /** Converts "HH:mm" to minutes since midnight. */
 export function getMinuteOfDay(timeText) {
@@ -11,6 +15,16 @@ export function getMinuteOfDay(timeText) {
 export function setTimeOfDay(date, timeText) {
     const [hours, minutes] = timeText.split(':').map(Number);
     return set(date, { hours, minutes, seconds: 0, milliseconds: 0 });
+}
+
+/** Converts "HH:mm" to a Date with that local time, for formatters and pickers. */
+export function parseTimeOfDay(timeText) {
+    return setTimeOfDay(REFERENCE_DATE, timeText);
+}
+
+/** Formats the local time of `date` as "HH:mm". */
+export function formatTimeOfDay(date) {
+    return lightFormat(date, 'HH:mm');
 }
 
 /** The window includes `nightStart`, excludes `nightEnd`, and may cross midnight. */

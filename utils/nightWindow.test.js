@@ -1,4 +1,9 @@
-import { getDelayToNightBoundary, isInNightWindow } from './nightWindow';
+import {
+    formatTimeOfDay,
+    getDelayToNightBoundary,
+    isInNightWindow,
+    parseTimeOfDay,
+} from './nightWindow';
 
 const HOUR_MS = 3_600_000;
 
@@ -26,3 +31,11 @@ test('the delay is an hour shorter in the night when daylight saving time starts
         7 * HOUR_MS,
     );
 });
+
+test.each(['00:00', '02:30', '23:59'])(
+    '%s round-trips on the day that skips an hour',
+    (timeText) => {
+        jest.useFakeTimers({ now: new Date(2027, 2, 28, 12) });
+        expect(formatTimeOfDay(parseTimeOfDay(timeText))).toBe(timeText);
+    },
+);

@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 
-import { formatPickerDate, parsePickerDate } from './pickerDate';
+import { formatTimeOfDay, parseTimeOfDay } from '../../utils/nightWindow';
 
 /**
  * The system's time dialog, open while mounted. `value` and the argument of `onSelect` are "HH:mm".
@@ -14,9 +14,9 @@ export default function NativeTimePicker({ value, uses24hourClock, onSelect, onC
     useEffect(() => {
         DateTimePickerAndroid.open({
             mode: 'time',
-            value: parsePickerDate(value),
+            value: parseTimeOfDay(value),
             is24Hour: uses24hourClock,
-            onValueChange: (event, date) => handleSelect(formatPickerDate(date)),
+            onValueChange: (event, date) => handleSelect(formatTimeOfDay(date)),
             onDismiss: () => handleCancel(),
             onError: () => handleCancel(),
         });

@@ -4,14 +4,14 @@ import { StyleSheet } from 'react-native';
 
 import Button from '../../components/Button';
 import Sheet from '../../components/Sheet';
-import { formatPickerDate, parsePickerDate } from './pickerDate';
+import { formatTimeOfDay, parseTimeOfDay } from '../../utils/nightWindow';
 
 /**
  * The system's time spinner in a Sheet, open while mounted. `value` and the argument of `onSelect`
  * are "HH:mm". The spinner follows the device's 12 or 24 hour setting by itself.
  */
 export default function NativeTimePicker({ title, value, onSelect, onCancel }) {
-    const [date, setDate] = useState(() => parsePickerDate(value));
+    const [date, setDate] = useState(() => parseTimeOfDay(value));
     return (
         <Sheet title={title} onClose={onCancel}>
             <DateTimePicker
@@ -23,7 +23,7 @@ export default function NativeTimePicker({ title, value, onSelect, onCancel }) {
                 onValueChange={(event, nextDate) => setDate(nextDate)}
                 style={styles.spinner}
             />
-            <Button label="Done" onPress={() => onSelect(formatPickerDate(date))} />
+            <Button label="Done" onPress={() => onSelect(formatTimeOfDay(date))} />
         </Sheet>
     );
 }

@@ -10,7 +10,7 @@ import Section from '../../../components/Section';
 import { colors, spacing } from '../../../constants/theme';
 import useTimeFormat from '../../../hooks/useTimeFormat';
 import { getEffectiveConfig } from '../../../utils/effectiveConfig';
-import { setTimeOfDay } from '../../../utils/nightWindow';
+import { parseTimeOfDay } from '../../../utils/nightWindow';
 import useCameraAccess from '../../proximity/hooks/useCameraAccess';
 import useIsPro from '../../subscription/hooks/useIsPro';
 import { listSettingChanges } from '../utils/configDiff';
@@ -42,7 +42,7 @@ export default function ImportSettingsSection({ currentConfig, nextConfig }) {
     const isPro = useIsPro();
     const { permission } = useCameraAccess();
     const { formatTime } = useTimeFormat();
-    const formatClockTime = (timeText) => formatTime(setTimeOfDay(new Date(), timeText));
+    const formatClockTime = (timeText) => formatTime(parseTimeOfDay(timeText));
     const listChangesFrom = (config) => listSettingChanges(config, nextConfig, formatClockTime);
 
     const changes = listChangesFrom(currentConfig);

@@ -7,12 +7,10 @@ import { spacing } from '../../../constants/theme';
 import useServices from '../../../hooks/useServices';
 import useTimeFormat from '../../../hooks/useTimeFormat';
 import { settingsSchema } from '../../../utils/configSchema';
-import { setTimeOfDay } from '../../../utils/nightWindow';
+import { parseTimeOfDay } from '../../../utils/nightWindow';
 import NightTimeline from './NightTimeline';
 
 const FIELD_TITLES = { nightStart: 'Night starts', nightEnd: 'Night ends' };
-// A day with no clock change, on which every time of day exists.
-const REFERENCE_DATE = new Date(2001, 0, 1);
 
 /** Calls `onChange` with `{ nightStart }` or `{ nightEnd }` when the resulting window is valid. */
 export default function NightWindowField({ nightStart, nightEnd, onChange }) {
@@ -31,7 +29,7 @@ export default function NightWindowField({ nightStart, nightEnd, onChange }) {
     }
 
     function renderTimeButton(field) {
-        const label = formatTime(setTimeOfDay(REFERENCE_DATE, times[field]));
+        const label = formatTime(parseTimeOfDay(times[field]));
         return (
             <Button
                 label={label}
