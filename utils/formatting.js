@@ -8,6 +8,11 @@ export function formatDuration(totalSec) {
     return parts.flat().join(' ') || '0 s';
 }
 
+/** Formats milliseconds as "1.0 s" or "0.25 s", without rounding. */
+export function formatFade(fadeMs) {
+    return `${(fadeMs / 1000).toLocaleString('en-GB', { minimumFractionDigits: 1 })} s`;
+}
+
 /** Formats a fraction from 0 to 1 as "80%". */
 export function formatPercent(fraction) {
     return `${Math.round(fraction * 100)}%`;

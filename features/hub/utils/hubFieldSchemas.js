@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { normalizeCode } from '../../../utils/codeText';
 import { addressSchema, dashboardSchema } from '../../../utils/configSchema';
 
 export const MIN_PASSWORD_LENGTH = 8;
@@ -37,10 +38,5 @@ export const newPasswordSchema = passwordSchema.min(
 /** A pairing or reset code. Case, spaces and dashes are ignored. */
 export const codeSchema = z
     .string()
-    .transform((text) =>
-        text
-            .normalize('NFKC')
-            .toUpperCase()
-            .replace(/[^A-Z\d]/g, ''),
-    )
+    .transform(normalizeCode)
     .pipe(z.string().length(CODE_LENGTH, `Enter the code’s ${CODE_LENGTH} letters and digits.`));

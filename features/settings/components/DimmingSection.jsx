@@ -6,12 +6,10 @@ import Section from '../../../components/Section';
 import SliderRow from '../../../components/SliderRow';
 import { DIM_LEVEL_RANGE, FADE_MS_RANGE } from '../../../constants/limits';
 import useServices from '../../../hooks/useServices';
-import { formatPercent } from '../../../utils/formatting';
+import { formatFade, formatPercent } from '../../../utils/formatting';
 import useEffectiveConfig from '../../subscription/hooks/useEffectiveConfig';
 import IdleTimeoutRow from './IdleTimeoutRow';
 import TintRow from './TintRow';
-
-const formatFade = (fadeMs) => `${(fadeMs / 1000).toFixed(1)} s`;
 
 /** `draftNightLevel` is previewed instead of the dim level while its slider is being dragged. */
 export default function DimmingSection({ draftNightLevel }) {

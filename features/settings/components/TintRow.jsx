@@ -6,7 +6,7 @@ import { colors } from '../../../constants/theme';
 import useServices from '../../../hooks/useServices';
 import useEffectiveConfig from '../../subscription/hooks/useEffectiveConfig';
 import useProGate from '../../subscription/hooks/useProGate';
-import { findTintPreset, formatHexColor, TINT_PRESETS } from '../utils/tint';
+import { findTintPreset, formatTintName, TINT_PRESETS } from '../utils/tint';
 import CustomTintSheet from './CustomTintSheet';
 import TintSwatch from './TintSwatch';
 import TintSwatchRow from './TintSwatchRow';
@@ -24,7 +24,7 @@ export default function TintRow() {
             icon="droplet"
             title="Tint"
             badge={badge}
-            value={preset?.name ?? formatHexColor(settings.overlayColor)}
+            value={formatTintName(settings.overlayColor)}
         >
             <View role="radiogroup" aria-label="Tint" style={styles.swatches}>
                 <TintSwatchRow

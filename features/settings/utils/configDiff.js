@@ -1,6 +1,6 @@
 import { FIELD_LABELS } from '../../../utils/exportFileLabels';
-import { formatDuration, formatPercent } from '../../../utils/formatting';
-import { findTintPreset, formatHexColor } from './tint';
+import { formatDuration, formatFade, formatPercent } from '../../../utils/formatting';
+import { formatTintName } from './tint';
 
 const formatSwitch = (isOn) => (isOn ? 'On' : 'Off');
 const formatTimeOfDay = (timeText, { formatClockTime }) => formatClockTime(timeText);
@@ -22,7 +22,7 @@ const FIELD_FORMATTERS = {
     activeDashboardId: formatDashboardId,
     dimLevel: formatPercent,
     idleSec: formatDuration,
-    fadeMs: (fadeMs) => `${fadeMs / 1000} s`,
+    fadeMs: formatFade,
     keepAwake: formatSwitch,
     managedBrightness: formatSwitch,
     brightness: formatPercent,
@@ -33,7 +33,7 @@ const FIELD_FORMATTERS = {
     proximityEnabled: formatSwitch,
     proximityAwaySec: formatDuration,
     proximitySensitivity: (level) => level[0].toUpperCase() + level.slice(1),
-    overlayColor: (color) => findTintPreset(color)?.name ?? formatHexColor(color),
+    overlayColor: formatTintName,
     enabled: formatSwitch,
     entries: formatCycleEntries,
     dimMode: (dimMode) => (dimMode === 'applyAcrossCycle' ? 'Dim as usual' : 'Stay bright'),

@@ -1,3 +1,5 @@
+import { normalizeCode } from '../../../utils/codeText';
+
 // Crockford's Base32 leaves out I, L, O and U, so a handwritten code has one reading.
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
@@ -11,10 +13,5 @@ export function formatRecoveryCode(randomBytes) {
 
 /** Removes the differences that typing adds: case, separators and look-alike letters. */
 export function normalizeRecoveryCode(codeText) {
-    return codeText
-        .normalize('NFKC')
-        .toUpperCase()
-        .replace(/[^A-Z\d]/g, '')
-        .replace(/O/g, '0')
-        .replace(/[IL]/g, '1');
+    return normalizeCode(codeText).replace(/O/g, '0').replace(/[IL]/g, '1');
 }

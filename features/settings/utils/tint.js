@@ -32,6 +32,10 @@ export function findTintPreset(color) {
     return TINT_PRESETS.find((preset) => preset.color === formatHexColor(color));
 }
 
+export function formatTintName(color) {
+    return findTintPreset(color)?.name ?? formatHexColor(color);
+}
+
 export function isLightColor(color) {
     return chroma(color).luminance() > MAX_DARK_LUMINANCE;
 }
