@@ -5,9 +5,9 @@ import { colors } from '../constants/theme';
 import Card from './Card';
 
 /** A card with a divider between its direct children. */
-export default function RowGroup({ children, style }) {
+export default function RowGroup({ children }) {
     return (
-        <Card style={[styles.card, style]}>
+        <Card style={styles.card}>
             {Children.toArray(children).map((child, index) => (
                 <View key={child.key} style={index > 0 && styles.divided}>
                     {child}

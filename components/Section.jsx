@@ -4,9 +4,9 @@ import { spacing } from '../constants/theme';
 import AppText from './AppText';
 
 /** A labelled stack of cards. */
-export default function Section({ label, children, style }) {
+export default function Section({ label, children }) {
     return (
-        <View style={[styles.section, style]}>
+        <View style={styles.section}>
             <AppText variant="label" role="heading" style={styles.label}>
                 {label}
             </AppText>

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { opacities } from '../constants/theme';
 import { playSelectionHaptic } from '../services/haptics';
 
-const SELECTION_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
+const SELECTION_ROLES = ['radio', 'switch', 'tab'];
 
 /** The base of every control: a role, a label, and pressed and disabled feedback. */
 export default function Touchable({ label, role = 'button', disabled, onPress, style, ...props }) {

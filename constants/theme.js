@@ -25,7 +25,6 @@ export const colors = {
     accentFill: applyAlpha(ACCENT, 0.26),
     selectedFill: applyAlpha(ACCENT, 0.12),
     selectedBorder: applyAlpha(ACCENT, 0.6),
-    glow: GLOW,
     heading: WHITE,
     text: '#EDEDF5',
     secondaryText: '#9199BA',
@@ -101,6 +100,6 @@ export const typography = {
     },
 };
 
-export const motion = { enterMs: 300, exitMs: 250, toggleMs: 160 };
+export const motion = { enterMs: 300, toggleMs: 160 };
 
 export const opacities = { pressed: 0.7, disabled: 0.4 };

@@ -3,7 +3,7 @@ import { Platform, View } from 'react-native';
 
 import { createFakeDocument } from './fakeDocument';
 
-export const PAGE_LOAD_MS = 50;
+const PAGE_LOAD_MS = 50;
 
 const NATIVE_ERRORS = Platform.select({
     ios: {

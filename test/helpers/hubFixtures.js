@@ -17,7 +17,7 @@ export const PAIRING = {
     isBackupEnabled: false,
 };
 
-export function buildPanel(fields) {
+function buildPanel(fields) {
     return {
         isOnline: true,
         lastSeenAt: SAMPLE_TIME,

@@ -6,9 +6,9 @@ import { spacing } from '../../../constants/theme';
 import { getUrlHost } from '../../../utils/httpUrl';
 
 /** A dashboard's icon, name and host, for a row. `children` go below the host. */
-export default function DashboardSummary({ dashboard, style, children }) {
+export default function DashboardSummary({ dashboard, children }) {
     return (
-        <View style={[styles.summary, style]}>
+        <View style={styles.summary}>
             <TemplateIcon templateId={dashboard.templateId} />
             <View style={styles.texts}>
                 <AppText variant="row" numberOfLines={2}>

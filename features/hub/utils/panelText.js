@@ -36,7 +36,7 @@ export function describeVisibleDashboard({ status }) {
 }
 
 /** Returns "78%, charging", or null when the panel reports no battery. */
-export function describeBattery(status) {
+function describeBattery(status) {
     if (!status || status.batteryPercent === null) return null;
     return `${status.batteryPercent}%${status.isCharging ? ', charging' : ''}`;
 }

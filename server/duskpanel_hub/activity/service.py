@@ -7,7 +7,7 @@ from duskpanel_hub.realtime import publish_on_commit
 event_schema = ActivityEventSchema()
 
 
-def record_activity(panel: Panel, kind: ActivityKind) -> ActivityEvent:
+def record_activity(panel: Panel, kind: ActivityKind) -> None:
     """Add an event to the caller's transaction."""
     event = ActivityEvent(
         user_id=panel.user_id,
@@ -18,4 +18,3 @@ def record_activity(panel: Panel, kind: ActivityKind) -> ActivityEvent:
     db.session.add(event)
     db.session.flush()
     publish_on_commit(panel.user_id, "activity_created", event_schema.dump(event))
-    return event
