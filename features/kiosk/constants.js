@@ -2,8 +2,8 @@
 export const WAKE_FADE_MS = 100;
 export const CROSS_FADE_MS = 300;
 
-export const THREE_FINGER_HOLD_MS = 2000;
-export const CORNER_HOLD_MS = 3000;
+export const THREE_FINGER_LONG_PRESS_MS = 2000;
+export const CORNER_LONG_PRESS_MS = 3000;
 export const CORNER_SIZE = 80;
 export const PULL_EDGE_HEIGHT = 56;
 export const PULL_TRIGGER_DISTANCE = 110;

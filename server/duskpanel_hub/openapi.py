@@ -56,14 +56,14 @@ def render_document() -> str:
 
 
 def _describe_namespaces(api: HubApi) -> dict[str, Any]:
-    def describe(description: str, **schemas: type[Schema]) -> dict[str, Any]:
+    def describe_event(description: str, **schemas: type[Schema]) -> dict[str, Any]:
         resolve_schema = api.ma_plugin.converter.resolve_nested_schema
         references = {role: resolve_schema(schema) for role, schema in schemas.items()}
         return {"description": description, **references}
 
     def describe_connection(kind: TokenKind) -> dict[str, Any]:
         return {
-            **describe(f"Requires a {kind} token.", auth=SocketAuthSchema),
+            **describe_event(f"Requires a {kind} token.", auth=SocketAuthSchema),
             "refusalCodes": [error.code for error in REFUSALS],
         }
 
@@ -71,24 +71,24 @@ def _describe_namespaces(api: HubApi) -> dict[str, Any]:
         "/panel": {
             **describe_connection(TokenKind.PANEL),
             "clientEvents": {
-                "status": describe(
+                "status": describe_event(
                     "The complete status, after each connect and each change.",
                     payload=socket_schemas.PanelStatusSchema,
                     acknowledgement=socket_schemas.EventAcknowledgementSchema,
                 ),
-                "page_recovered": describe(
+                "page_recovered": describe_event(
                     "The panel reloaded a frozen or crashed page.",
                     payload=socket_schemas.PageRecoverySchema,
                     acknowledgement=socket_schemas.EventAcknowledgementSchema,
                 ),
             },
             "serverEvents": {
-                "command": describe(
+                "command": describe_event(
                     "Must be acknowledged within 5 seconds.",
                     payload=socket_schemas.CommandSchema,
                     acknowledgement=socket_schemas.CommandAcknowledgementSchema,
                 ),
-                "panel_renamed": describe(
+                "panel_renamed": describe_event(
                     "The owner renamed this panel.", payload=panel_schemas.PanelIdentitySchema
                 ),
             },
@@ -97,14 +97,14 @@ def _describe_namespaces(api: HubApi) -> dict[str, Any]:
             **describe_connection(TokenKind.SESSION),
             "clientEvents": {},
             "serverEvents": {
-                "panel_updated": describe(
+                "panel_updated": describe_event(
                     "A panel was paired, or its connection, status, settings or alerts changed.",
                     payload=panel_schemas.PanelSchema,
                 ),
-                "panel_removed": describe(
+                "panel_removed": describe_event(
                     "A panel was unpaired.", payload=panel_schemas.PanelIdentitySchema
                 ),
-                "activity_created": describe(
+                "activity_created": describe_event(
                     "An event was added to the activity list.", payload=ActivityEventSchema
                 ),
             },

@@ -18,8 +18,11 @@ const LAPSED_MESSAGE = `${FREE_MESSAGE} Your cycle is kept as you left it.`;
 
 function describeCycle(entries, isOn) {
     if (entries.length >= MIN_CYCLE_ENTRY_COUNT) {
-        const roundSec = entries.reduce((totalSec, entry) => totalSec + entry.durationSec, 0);
-        return { subtitle: `One round takes ${formatDuration(roundSec)}` };
+        const cycleDurationSec = entries.reduce(
+            (totalSec, entry) => totalSec + entry.durationSec,
+            0,
+        );
+        return { subtitle: `One round takes ${formatDuration(cycleDurationSec)}` };
     }
     return isOn
         ? { subtitle: 'Not running until it has two dashboards', tone: 'warning' }

@@ -41,7 +41,7 @@ export function createFormValues({ savedDashboard, templateId, initialUrl }) {
     };
 }
 
-/** Returns the prefilled values of `templateId`, for only the fields that the owner left alone. */
+/** Returns the prefilled values of `templateId`, for only the fields that are unedited. */
 export function getTemplateChanges(values, templateId) {
     const previousValues = getTemplateValues(values.templateId);
     return Object.fromEntries(

@@ -6,8 +6,8 @@ const CURLY_QUOTE_ADVICE = 'Replace the curly quotes with straight ones by retyp
 
 /** Returns why `script` is too large or cannot run, as text for the user, or null. */
 export function findScriptError(script) {
-    const sizeIssue = dashboardSchema.shape.injectScript.safeParse(script).error?.issues[0];
-    if (sizeIssue) return sizeIssue.message;
+    const schemaIssue = dashboardSchema.shape.injectScript.safeParse(script).error?.issues[0];
+    if (schemaIssue) return schemaIssue.message;
 
     const syntaxError = findScriptSyntaxError(script);
     if (!syntaxError) return null;

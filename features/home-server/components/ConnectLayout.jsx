@@ -4,18 +4,18 @@ import AppText from '../../../components/AppText';
 import Screen from '../../../components/Screen';
 import { sizes, spacing } from '../../../constants/theme';
 import useLayoutMetrics from '../../../hooks/useLayoutMetrics';
-import ServerEmblem from './ServerEmblem';
+import ServerLogo from './ServerLogo';
 
-const EMBLEM_HEIGHT_FRACTIONS = { landscape: 0.34, portrait: 0.2 };
+const LOGO_HEIGHT_FRACTIONS = { landscape: 0.34, portrait: 0.2 };
 
 /**
  * The frame of each step: one column in portrait and two in landscape. Only a tablet has room for
- * `headline` and `description`. An upright phone shows the emblem unless the step `isLong`.
+ * `headline` and `description`. A phone in portrait shows the logo unless `hasLongContent`.
  */
 export default function ConnectLayout({
     headline,
     description,
-    isLong = false,
+    hasLongContent = false,
     isSearching = false,
     actions,
     children,
@@ -24,8 +24,8 @@ export default function ConnectLayout({
     const { height } = useWindowDimensions();
     const { isLandscape, isTablet } = useLayoutMetrics();
     const isLandscapePhone = isLandscape && !isTablet;
-    const hasEmblem = isTablet || !(isLandscape || isLong);
-    const emblemSize = height * EMBLEM_HEIGHT_FRACTIONS[isLandscape ? 'landscape' : 'portrait'];
+    const hasLogo = isTablet || !(isLandscape || hasLongContent);
+    const logoSize = height * LOGO_HEIGHT_FRACTIONS[isLandscape ? 'landscape' : 'portrait'];
 
     return (
         <Screen
@@ -35,9 +35,9 @@ export default function ConnectLayout({
             contentStyle={[isTablet && styles.tabletContent, isLandscape && styles.columns]}
             {...screenProps}
         >
-            {hasEmblem && (
+            {hasLogo && (
                 <View style={[styles.block, styles.introduction, isLandscape && styles.column]}>
-                    <ServerEmblem size={Math.round(emblemSize)} isPulsing={isSearching} />
+                    <ServerLogo size={Math.round(logoSize)} isPulsing={isSearching} />
                     {isTablet && (
                         <View style={styles.texts}>
                             <AppText variant="headline" isCentered>
@@ -51,7 +51,7 @@ export default function ConnectLayout({
                 </View>
             )}
             <View
-                style={[styles.block, !hasEmblem && styles.stretched, isLandscape && styles.column]}
+                style={[styles.block, !hasLogo && styles.stretched, isLandscape && styles.column]}
             >
                 {children}
                 {isLandscape && isTablet && <View style={styles.actions}>{actions}</View>}

@@ -41,7 +41,7 @@ export default function DashboardPickerScreen({ serverUrl, onSave, onBack }) {
             subtitle={`Signed in to ${getUrlHost(serverUrl)}`}
             headline="Pick a dashboard"
             description="It fills the screen, with the sidebar hidden."
-            isLong
+            hasLongContent
             onBack={onBack}
             actions={
                 !isFetching && (

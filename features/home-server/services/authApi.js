@@ -79,7 +79,7 @@ async function checkServer(serverUrl) {
     throw createResponseError(response, 'notHomeAssistant');
 }
 
-/** Checks `candidateUrls` in order. If all fail, an answer explains more than no connection. */
+/** Checks `candidateUrls` in order. If all fail, prefers an HTTP error to a connection error. */
 export async function findServer(candidateUrls) {
     const errors = [];
     for (const candidateUrl of candidateUrls) {

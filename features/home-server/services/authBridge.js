@@ -73,7 +73,7 @@ export function createAuthBridge({
         else connectionTimeout ??= setTimeout(onFailure, CONNECTION_TIMEOUT_MS);
     }
 
-    async function answerTokenRequest({ force }) {
+    async function handleTokenRequest({ force }) {
         try {
             const options = { isRefreshForced: force === true };
             const token = await credentialStore.getAccessToken(serverUrl, options);
@@ -84,12 +84,12 @@ export function createAuthBridge({
         }
     }
 
-    function answerLogout() {
+    function handleLogout() {
         credentialStore.signOut(serverUrl);
         callPage('externalAuthRevokeToken', true);
     }
 
-    function answerBusMessage({ id, type }) {
+    function handleBusMessage({ id, type }) {
         if (type === 'config/get') {
             callPage('externalBus', { id, type: 'result', success: true, result: {} });
         }
@@ -106,9 +106,9 @@ export function createAuthBridge({
             clearTimeout(firstMessageTimeout);
             hasReloaded = false;
             trackConnection(message);
-            if (message.method === 'getExternalAuth') answerTokenRequest(message.payload);
-            if (message.method === 'revokeExternalAuth') answerLogout();
-            if (message.method === 'externalBus') answerBusMessage(message.payload);
+            if (message.method === 'getExternalAuth') handleTokenRequest(message.payload);
+            if (message.method === 'revokeExternalAuth') handleLogout();
+            if (message.method === 'externalBus') handleBusMessage(message.payload);
         },
 
         handleDocumentReady(url) {

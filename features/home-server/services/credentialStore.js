@@ -115,7 +115,10 @@ export function createCredentialStore({ appLifecycle, configStore, debugLog, key
         signOutIfUnused,
         startRefreshing,
 
-        /** Takes a new sign-in into use. Until a dashboard uses it, it is in memory only. */
+        /**
+         * Registers `credential` and starts its refresher. Until a dashboard uses it, it is in
+         * memory only.
+         */
         addCredential(credential) {
             setSignedIn(credential);
             persistIfUsed(credential);

@@ -98,7 +98,7 @@ export function createHubActions({ hubStore, debugLog }) {
 
         setBackupEnabled(isBackupEnabled) {
             const { token } = hubStore.getAccess('pairing');
-            return hubStore.updateCredential('pairing', token, { isBackupEnabled });
+            return hubStore.updateCredentialIfCurrent('pairing', token, { isBackupEnabled });
         },
     };
 }

@@ -65,7 +65,7 @@ export function createHubStore({ keychain, debugLog }) {
     }
 
     /** Changes the `pairing` or the `session`, unless it no longer has `token`. */
-    function updateCredential(kind, token, fields) {
+    function updateCredentialIfCurrent(kind, token, fields) {
         return updateCredentials((state) =>
             state[kind]?.token === token ? { [kind]: { ...state[kind], ...fields } } : {},
         );
@@ -78,9 +78,10 @@ export function createHubStore({ keychain, debugLog }) {
         return {
             hubUrl: state.hubUrl,
             token,
-            onTokenRefused: () => updateCredential(kind, token, { token: null }).catch(logError),
+            onTokenRefused: () =>
+                updateCredentialIfCurrent(kind, token, { token: null }).catch(logError),
         };
     }
 
-    return { ...store, loadCredentials, updateCredentials, updateCredential, getAccess };
+    return { ...store, loadCredentials, updateCredentials, updateCredentialIfCurrent, getAccess };
 }

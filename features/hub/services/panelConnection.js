@@ -46,7 +46,7 @@ export function startPanelConnection({ hubStore, kioskStore, services, isPro, ap
 
     async function saveName({ name }) {
         if (name === hubStore.getState().pairing?.name) return;
-        await hubStore.updateCredential('pairing', access.token, { name });
+        await hubStore.updateCredentialIfCurrent('pairing', access.token, { name });
     }
 
     function handleConnectionChange(isConnected) {

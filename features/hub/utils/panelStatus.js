@@ -35,7 +35,7 @@ function getActivityFields(kioskStatus, { settings, cycle }) {
 }
 
 /**
- * Returns everything that a panel reports. Of an address it holds the host alone.
+ * Returns everything that a panel reports. It includes only the host of a URL.
  *
  * @returns {import('../api').components['schemas']['PanelStatus']}
  */

@@ -24,21 +24,21 @@ const FADE = {
  * background never shows. The order is fixed, because reordering detaches native web views.
  */
 export default function CrossFadeLayer({ offsetFromVisible, children }) {
-    const side = Math.sign(offsetFromVisible);
-    const isVisible = side === 0;
+    const offsetSign = Math.sign(offsetFromVisible);
+    const isVisible = offsetSign === 0;
     const opacity = useSharedValue(isVisible ? 1 : 0);
-    const previousSideRef = useRef(side);
+    const previousOffsetSignRef = useRef(offsetSign);
 
     useLayoutEffect(() => {
-        const previousSide = previousSideRef.current;
-        previousSideRef.current = side;
-        if (side === 0) {
-            opacity.set(previousSide > 0 ? withTiming(1, FADE) : 1);
-        } else if (previousSide === 0) {
-            const delayMs = side > 0 ? 0 : CROSS_FADE_MS;
+        const previousOffsetSign = previousOffsetSignRef.current;
+        previousOffsetSignRef.current = offsetSign;
+        if (offsetSign === 0) {
+            opacity.set(previousOffsetSign > 0 ? withTiming(1, FADE) : 1);
+        } else if (previousOffsetSign === 0) {
+            const delayMs = offsetSign > 0 ? 0 : CROSS_FADE_MS;
             opacity.set(withDelay(delayMs, withTiming(0, FADE), ReduceMotion.Never));
         }
-    }, [opacity, side]);
+    }, [opacity, offsetSign]);
 
     const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 

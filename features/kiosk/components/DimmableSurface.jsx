@@ -12,7 +12,7 @@ import RefreshIndicator from './RefreshIndicator';
 
 /**
  * Lays the gestures and the dim overlay over `children`. It renders on each display event, which
- * leaves `children` alone because their elements are unchanged.
+ * does not re-render `children` because their elements are unchanged.
  */
 export default function DimmableSurface({ config, children }) {
     const router = useRouter();

@@ -13,7 +13,10 @@ import useKeepAwake from '../hooks/useKeepAwake';
 
 const RECOVERY_DELAY_MS = 10_000;
 
-/** The root error boundary. It returns to the Kiosk by itself, since nobody may be there. */
+/**
+ * The root error boundary. It returns to the Kiosk after RECOVERY_DELAY_MS, because the device may
+ * be unattended.
+ */
 export default function ErrorRecoveryScreen({ error, retry }) {
     const router = useRouter();
     const { debugLog } = useServices();

@@ -9,7 +9,7 @@ import RowContent from '../../../components/RowContent';
 import { colors, radii, shadows, sizes, spacing } from '../../../constants/theme';
 import useScreenPadding from '../../../hooks/useScreenPadding';
 import useServices from '../../../hooks/useServices';
-import { CORNER_HOLD_MS, CORNER_SIZE, THREE_FINGER_HOLD_MS } from '../constants';
+import { CORNER_LONG_PRESS_MS, CORNER_SIZE, THREE_FINGER_LONG_PRESS_MS } from '../constants';
 
 const STORAGE_KEY = 'hasSeenGestureHint';
 
@@ -44,12 +44,12 @@ export default function GestureHint() {
                 <RowContent
                     icon="more-horizontal"
                     title="Hold three fingers"
-                    subtitle={`Anywhere, for ${THREE_FINGER_HOLD_MS / 1000} seconds`}
+                    subtitle={`Anywhere, for ${THREE_FINGER_LONG_PRESS_MS / 1000} seconds`}
                 />
                 <RowContent
                     icon="arrow-up-right"
                     title="Hold the top right corner"
-                    subtitle={`With one finger, for ${CORNER_HOLD_MS / 1000} seconds`}
+                    subtitle={`With one finger, for ${CORNER_LONG_PRESS_MS / 1000} seconds`}
                 />
                 <Button label="Got it" onPress={dismissHint} />
             </Card>

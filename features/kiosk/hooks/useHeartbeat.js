@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { HEARTBEAT_INTERVAL_MS, MAX_MISSED_HEARTBEAT_COUNT } from '../constants';
 
 /**
- * Calls `onFreeze` when the page leaves several requests in a row unanswered. It counts requests
- * rather than time, so a stall of the app itself is not taken for a frozen page.
+ * Calls `onFreeze` when the page misses MAX_MISSED_HEARTBEAT_COUNT consecutive requests. It counts
+ * requests rather than time, so a stall of the app itself is not classified as a frozen page.
  *
  * @returns {() => void} Records an answer.
  */

@@ -6,7 +6,10 @@ import useTimeout from '../../../hooks/useTimeout';
 import { OFFLINE_GRACE_MS, RETRY_DELAY_MS } from '../constants';
 import useKioskStore from './useKioskStore';
 
-/** Returns whether the network has been gone for a while, and retries pages when it returns. */
+/**
+ * Returns whether the network has been disconnected for OFFLINE_GRACE_MS, and retries pages when it
+ * reconnects.
+ */
 export default function useIsOffline() {
     const { debugLog, network } = useServices();
     const { dispatchToAllPages } = useKioskStore();

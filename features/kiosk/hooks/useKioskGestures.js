@@ -8,18 +8,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import {
-    CORNER_HOLD_MS,
+    CORNER_LONG_PRESS_MS,
     CORNER_SIZE,
     PULL_EDGE_HEIGHT,
     PULL_TRIGGER_DISTANCE,
-    THREE_FINGER_HOLD_MS,
+    THREE_FINGER_LONG_PRESS_MS,
 } from '../constants';
 import { isBlockingTouches } from '../utils/displayState';
 import useKioskState from './useKioskState';
 import useKioskStore from './useKioskStore';
 import useTouchObserver from './useTouchObserver';
 
-const HOLD_TOLERANCE = 40;
+const LONG_PRESS_MAX_DISTANCE = 40;
 // The iOS web view claims a drag for scrolling at about 10 points, so the pull decides earlier.
 const PULL_ACTIVATION_OFFSET = 7;
 const PULL_HORIZONTAL_TOLERANCE = 6;
@@ -49,18 +49,18 @@ function usePullGesture(pullDistance) {
 
 export default function useKioskGestures({ overlayOpacity, pullDistance, onOpenSettings }) {
     const insets = useSafeAreaInsets();
-    const threeFingerHold = useLongPressGesture({
+    const threeFingerLongPress = useLongPressGesture({
         testID: 'three-finger-hold',
         numberOfPointers: 3,
-        minDuration: THREE_FINGER_HOLD_MS,
-        maxDistance: HOLD_TOLERANCE,
+        minDuration: THREE_FINGER_LONG_PRESS_MS,
+        maxDistance: LONG_PRESS_MAX_DISTANCE,
         runOnJS: true,
         onActivate: onOpenSettings,
     });
-    const cornerHold = useLongPressGesture({
+    const cornerLongPress = useLongPressGesture({
         testID: 'corner-hold',
-        minDuration: CORNER_HOLD_MS,
-        maxDistance: HOLD_TOLERANCE,
+        minDuration: CORNER_LONG_PRESS_MS,
+        maxDistance: LONG_PRESS_MAX_DISTANCE,
         runOnJS: true,
         onActivate: onOpenSettings,
         hitSlop: {
@@ -74,7 +74,7 @@ export default function useKioskGestures({ overlayOpacity, pullDistance, onOpenS
     return useSimultaneousGestures(
         useTouchObserver(overlayOpacity),
         usePullGesture(pullDistance),
-        threeFingerHold,
-        cornerHold,
+        threeFingerLongPress,
+        cornerLongPress,
     );
 }

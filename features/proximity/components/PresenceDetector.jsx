@@ -12,8 +12,9 @@ const RESTART_BACKOFF = { initialMs: 2000, maxMs: 60_000 };
 
 /**
  * Runs the front camera while it is mounted and permitted, and restarts it after an error.
- * `onPresenceChange` is called on changes only, and with false when the camera stops on a face.
- * `errorFallback` is rendered between an error and the restart, and `children` otherwise.
+ * `onPresenceChange` is called on changes only, and with false when the camera stops while a face
+ * is present. `errorFallback` is rendered between an error and the restart, and `children`
+ * otherwise.
  */
 export default function PresenceDetector({
     sensitivity,

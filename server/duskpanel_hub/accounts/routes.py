@@ -18,7 +18,7 @@ from duskpanel_hub.errors import ErrorCode
 from duskpanel_hub.extensions import limiter
 
 # These hold however many client addresses the requests come from. Each view counts separately.
-GUESS_LIMIT_PER_EMAIL = "20/15 minutes"
+ATTEMPT_LIMIT_PER_EMAIL = "20/15 minutes"
 MAIL_LIMIT_PER_EMAIL = "5/hour"
 
 blueprint = Blueprint("accounts", __name__, description="Sessions, passwords and the account.")
@@ -31,7 +31,7 @@ blueprint = Blueprint("accounts", __name__, description="Sessions, passwords and
 @document_errors(ErrorCode.INVALID_CREDENTIALS)
 def sign_in(email: str, password: str) -> dict[str, Any]:
     """Exchange an email and password for a session token."""
-    with limiter.limit(GUESS_LIMIT_PER_EMAIL, key_func=lambda: email):
+    with limiter.limit(ATTEMPT_LIMIT_PER_EMAIL, key_func=lambda: email):
         user, secret = service.create_session(email, password)
     return {"token": secret, "account": user}
 
@@ -94,5 +94,5 @@ def request_reset_code(email: str) -> None:
 @document_errors(ErrorCode.INVALID_RESET_CODE)
 def reset_password(email: str, code: str, new_password: str) -> None:
     """Set a new password with a mailed code and end all sessions."""
-    with limiter.limit(GUESS_LIMIT_PER_EMAIL, key_func=lambda: email):
+    with limiter.limit(ATTEMPT_LIMIT_PER_EMAIL, key_func=lambda: email):
         service.redeem_reset_code(email, code, new_password)

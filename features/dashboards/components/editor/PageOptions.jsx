@@ -13,8 +13,10 @@ function describeScript({ injectScript, templateId }, isPro) {
     if (injectScript === template.injectScript) {
         return `${isPro ? 'Hides' : 'Can hide'} ${template.name}’s menus`;
     }
-    const lineCount = formatCount(injectScript.trim().split('\n').length, 'line');
-    return isPro ? `${lineCount}, run after each load` : `${lineCount}, kept but not running`;
+    const lineCountText = formatCount(injectScript.trim().split('\n').length, 'line');
+    return isPro
+        ? `${lineCountText}, run after each load`
+        : `${lineCountText}, kept but not running`;
 }
 
 export default function PageOptions({ form, onOpenSheet }) {

@@ -12,15 +12,15 @@ import useInlineTimeFormat from '../../hooks/useInlineTimeFormat';
 import { describeVisibleDashboard, getPanelBadge, summarizePanel } from '../../utils/panelText';
 import QuickActions from './QuickActions';
 
-/** A panel's live state with its quick actions. With `onPress`, the state is a button. */
+/** A panel's live status with its quick actions. With `onPress`, the status is a button. */
 export default function PanelCard({ panel, title, onPress }) {
     const formatTime = useInlineTimeFormat();
     const badge = getPanelBadge(panel);
     const dashboard = describeVisibleDashboard(panel);
     const summary = summarizePanel(panel, formatTime);
 
-    const state = (
-        <View style={styles.state}>
+    const statusView = (
+        <View style={styles.statusView}>
             <View style={styles.titleLine}>
                 <AppText variant="heading" style={styles.title}>
                     {title}
@@ -44,10 +44,10 @@ export default function PanelCard({ panel, title, onPress }) {
                     accessibilityHint={[badge.label, dashboard.name, summary].join(', ')}
                     onPress={onPress}
                 >
-                    {state}
+                    {statusView}
                 </Touchable>
             ) : (
-                state
+                statusView
             )}
             <QuickActions panel={panel} />
         </Card>
@@ -56,7 +56,7 @@ export default function PanelCard({ panel, title, onPress }) {
 
 const styles = StyleSheet.create({
     card: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.lg },
-    state: { gap: spacing.lg },
+    statusView: { gap: spacing.lg },
     titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
     title: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
 });

@@ -5,7 +5,7 @@ import Section from '../../../../components/Section';
 import { describePageError } from '../../../kiosk/utils/pageErrorText';
 import PanelCard from './PanelCard';
 
-function PageErrorCard({ pageError }) {
+function PanelPageErrorCard({ pageError }) {
     const { icon, summary } = describePageError(pageError);
     return (
         <Card>
@@ -19,7 +19,7 @@ export default function PanelStatusSection({ panel }) {
     return (
         <Section label="Status">
             <PanelCard panel={panel} title={panel.isOnline ? 'On screen now' : 'Last on screen'} />
-            {liveStatus?.pageError && <PageErrorCard pageError={liveStatus.pageError} />}
+            {liveStatus?.pageError && <PanelPageErrorCard pageError={liveStatus.pageError} />}
             {liveStatus?.displayState === null && (
                 <Note
                     icon="eye-off"

@@ -32,7 +32,7 @@ function PulseRing() {
 }
 
 /** The Home Assistant logo inside two rings. */
-export default function ServerEmblem({ size, isPulsing }) {
+export default function ServerLogo({ size, isPulsing }) {
     const innerSize = size * INNER_RING_SCALE;
     return (
         <View aria-hidden style={[styles.ring, { width: size, height: size }]}>
