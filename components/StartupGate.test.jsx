@@ -13,7 +13,7 @@ function renderWithStoredText(storedText) {
     return renderApp({ services });
 }
 
-async function startOver() {
+async function confirmReset() {
     await pressButton('Start over');
     await pressButton('Start with a new setup');
 }
@@ -21,7 +21,7 @@ async function startOver() {
 test.each([
     [TRUNCATED_VALUE, 'Your saved setup can’t be read'],
     ['{"schemaVersion":2}', 'Your setup needs a newer Duskpanel'],
-])('the stored value %s is explained and left alone', async (storedText, heading) => {
+])('the stored value %s shows an error and is not overwritten', async (storedText, heading) => {
     const { storage } = await renderWithStoredText(storedText);
 
     expect(screen.getByRole('heading', { name: heading })).toBeVisible();
@@ -31,7 +31,7 @@ test.each([
 test('"Start over" copies the raw value to another key', async () => {
     const { storage, readStoredConfig } = await renderWithStoredText(TRUNCATED_VALUE);
 
-    await startOver();
+    await confirmReset();
 
     expect(readStoredConfig().dashboards).toEqual([]);
     expect([...storage.items.values()]).toContain(TRUNCATED_VALUE);
@@ -41,7 +41,7 @@ test('"Start over" overwrites nothing when the copy fails', async () => {
     const { storage } = await renderWithStoredText(TRUNCATED_VALUE);
     jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('SQLITE_FULL'));
 
-    await startOver();
+    await confirmReset();
 
     expect(storage.items.get(CONFIG_STORAGE_KEY)).toBe(TRUNCATED_VALUE);
 });

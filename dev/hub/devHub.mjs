@@ -60,9 +60,9 @@ export async function startDevHub({ isolated = false, onOutput = () => {} } = {}
     hubExited.then(panels.stop);
     await panels.ready.catch((error) => onOutput(error.message));
 
-    async function stop() {
+    async function stopHub() {
         terminateHub();
         await hubExited;
     }
-    return { url, stop };
+    return { url, stop: stopHub };
 }

@@ -56,11 +56,11 @@ function startSimulatedPanel(hubUrl, sample) {
         });
     });
 
-    function stop() {
+    function stopPanel() {
         clearTimeout(reconnectTimer);
         socket.disconnect();
     }
-    return { ready, stop };
+    return { ready, stopPanel };
 }
 
 /** Connects each online sample panel. `ready` resolves once the hub has stored their status. */
@@ -70,6 +70,6 @@ export function startSimulatedPanels(hubUrl) {
     );
     return {
         ready: Promise.all(panels.map(({ ready }) => ready)),
-        stop: () => panels.forEach(({ stop }) => stop()),
+        stop: () => panels.forEach(({ stopPanel }) => stopPanel()),
     };
 }

@@ -82,7 +82,7 @@ test.each(['unreachable', 'unresponsive'])(
     },
 );
 
-test('a visible page that fails gives way at once', async () => {
+test('a visible page that fails is skipped immediately', async () => {
     await renderCycle({ respond: (url) => url === ENERGY.url && { statusCode: 502 } });
 
     expect(getVisibleDashboardUrl()).toBe(GREENHOUSE.url);
@@ -116,7 +116,7 @@ test('without preload only the visible page is mounted', async () => {
     expect(webViews.getViews().map((view) => view.getUrl())).toEqual([GREENHOUSE.url]);
 });
 
-test('a page that is suspended while hidden is not taken for frozen', async () => {
+test('a page that is suspended while hidden is not classified as frozen', async () => {
     const { webViews } = await renderCycle();
     const hiddenView = webViews.getView(HOMELAB.url);
 

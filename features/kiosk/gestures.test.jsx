@@ -11,7 +11,7 @@ import {
 import { advanceTime, pressButton, renderApp } from '../../test/helpers/renderApp';
 
 const getGestureConfig = (testId) => getByGestureTestId(testId).config;
-const pullDown = (translationY) => performGesture('pull-to-refresh', { translationY });
+const performPullGesture = (translationY) => performGesture('pull-to-refresh', { translationY });
 
 test.each(['three-finger-hold', 'corner-hold'])('%s opens Settings', async (gestureTestId) => {
     const { getPathname } = await renderKiosk();
@@ -84,7 +84,7 @@ test.each([
 ])('a pull of %d points gives %d page requests', async (translationY, requestCount) => {
     const { webViews } = await renderKiosk();
 
-    await pullDown(translationY);
+    await performPullGesture(translationY);
 
     expect(webViews.requestedUrls).toHaveLength(requestCount);
 });
@@ -93,7 +93,7 @@ test('the refresh indicator shows until the reload completes', async () => {
     await renderKiosk();
     await startTouch();
 
-    await pullDown(150);
+    await performPullGesture(150);
     expect(screen.getByLabelText('Reloading')).toBeOnTheScreen();
 
     await advanceTime(200);
@@ -105,19 +105,19 @@ test('a pull that wakes the display does not reload', async () => {
     await advanceTime(16_000);
 
     await startTouch();
-    await pullDown(150);
+    await performPullGesture(150);
 
     expect(webViews.requestedUrls).toHaveLength(1);
 });
 
-test('the first visit teaches both Settings gestures', async () => {
+test('the first visit shows the hint for both Settings gestures', async () => {
     await renderKiosk({ hasSeenGestureHint: false });
 
     expect(screen.getByText('Hold three fingers')).toBeVisible();
     expect(screen.getByText('Hold the top right corner')).toBeVisible();
 });
 
-test('the dismissed hint stays away after a relaunch', async () => {
+test('the dismissed hint stays hidden after a relaunch', async () => {
     const { services, unmount } = await renderKiosk({ hasSeenGestureHint: false });
     await pressButton('Got it');
     await unmount();

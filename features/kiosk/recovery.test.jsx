@@ -78,7 +78,7 @@ test('a frozen page is still detected after a reload was requested', async () =>
     expect(readLogMessages()).toEqual(['The page froze']);
 });
 
-test('a page that is suspended in the background is not taken for frozen', async () => {
+test('a page that is suspended in the background is not classified as frozen', async () => {
     const { appLifecycle, webViews } = await renderKiosk();
     const view = webViews.getView();
 
@@ -97,7 +97,7 @@ test('the timed reload runs at each interval', async () => {
     expect(webViews.requestedUrls).toHaveLength(3);
 });
 
-test('a due reload waits until the panel has been left alone', async () => {
+test('a due reload waits until the idle timeout elapses', async () => {
     const { webViews } = await renderKiosk({ dashboard: { reloadIntervalSec: 60 } });
     await advanceTime(55_000, 1000);
 

@@ -39,13 +39,13 @@ test('the wake lock is released in the background', async () => {
     expect(app.keepAwake.getIsActive()).toBe(false);
 });
 
-test('the brightness is left alone by default', async () => {
+test('the brightness is unchanged by default', async () => {
     const { brightness } = await renderKiosk();
 
     expect(await brightness.getLevel()).toBe(SYSTEM_LEVEL);
 });
 
-test('dimming leaves the managed brightness alone', async () => {
+test('dimming does not change the managed brightness', async () => {
     const { brightness } = await renderManagedKiosk();
 
     await advanceTime(16_000);

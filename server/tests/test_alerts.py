@@ -9,48 +9,48 @@ from tests.helpers import PAGE_ERROR, get_subjects, run_concurrently
 
 
 @pytest.fixture
-def check_after(run_in_app, advance_clock):
-    def check_after(**duration):
+def run_check_after(run_in_app, advance_clock):
+    def run_check_after(**duration):
         advance_clock(**duration)
         run_in_app(run_check, uptime=timedelta(days=1))
         run_in_app(send_alert_mails)
 
-    return check_after
+    return run_check_after
 
 
 @pytest.mark.parametrize(("seconds", "expected"), [(100, []), (120, ["offline"])])
-def test_offline_alert_starts_after_two_minutes(owner, panel, check_after, seconds, expected):
+def test_offline_alert_starts_after_two_minutes(owner, panel, run_check_after, seconds, expected):
     panel.connect().disconnect()
-    check_after(seconds=seconds)
+    run_check_after(seconds=seconds)
     assert owner.list_alert_kinds(panel) == expected
 
 
-def test_offline_alert_dates_from_disconnect(owner, panel, check_after):
+def test_offline_alert_dates_from_disconnect(owner, panel, run_check_after):
     panel.connect().disconnect()
-    check_after(minutes=3)
+    run_check_after(minutes=3)
     body = owner.get(panel.path).json
     assert body["openAlerts"][0]["startedAt"] == body["lastSeenAt"]
 
 
-def test_reconnect_ends_offline_alert_immediately(owner, panel, check_after):
-    check_after(minutes=3)
+def test_reconnect_ends_offline_alert_immediately(owner, panel, run_check_after):
+    run_check_after(minutes=3)
     panel.connect()
     assert owner.list_alert_kinds(panel) == []
     assert owner.list_activity_kinds()[:2] == ["offline_ended", "offline_started"]
 
 
-def test_outage_sends_one_mail_at_start_and_one_at_end(panel, check_after, sent_mails):
+def test_outage_sends_one_mail_at_start_and_one_at_end(panel, run_check_after, sent_mails):
     for _ in range(3):
-        check_after(minutes=10)
+        run_check_after(minutes=10)
     panel.connect()
-    check_after(minutes=10)
+    run_check_after(minutes=10)
     assert get_subjects(sent_mails) == ["Kitchen is offline", "Kitchen is back online"]
 
 
-def test_second_outage_starts_new_alert(owner, panel, check_after):
-    check_after(minutes=3)
+def test_second_outage_starts_new_alert(owner, panel, run_check_after):
+    run_check_after(minutes=3)
     panel.connect().disconnect()
-    check_after(minutes=3)
+    run_check_after(minutes=3)
     assert owner.list_activity_kinds().count("offline_started") == 2
 
 
@@ -62,9 +62,9 @@ def test_concurrent_checks_queue_one_mail(run_in_app, count_rows, advance_clock)
 
 
 @pytest.mark.parametrize(("minutes", "expected"), [(4, []), (5, ["page_failing"])])
-def test_page_alert_starts_after_five_minutes(owner, panel, check_after, minutes, expected):
+def test_page_alert_starts_after_five_minutes(owner, panel, run_check_after, minutes, expected):
     panel.connect().send_status(pageError=PAGE_ERROR)
-    check_after(minutes=minutes)
+    run_check_after(minutes=minutes)
     assert owner.list_alert_kinds(panel) == expected
 
 
@@ -72,46 +72,46 @@ def test_page_alert_starts_after_five_minutes(owner, panel, check_after, minutes
     ("intermediate_error", "expected"), [(None, []), (PAGE_ERROR, ["page_failing"])]
 )
 def test_only_successful_load_restarts_page_delay(
-    owner, panel, check_after, intermediate_error, expected
+    owner, panel, run_check_after, intermediate_error, expected
 ):
     socket = panel.connect()
     socket.send_status(pageError=PAGE_ERROR)
-    check_after(minutes=3)
+    run_check_after(minutes=3)
     socket.send_status(pageError=intermediate_error)
     socket.send_status(pageError=PAGE_ERROR)
-    check_after(minutes=3)
+    run_check_after(minutes=3)
     assert owner.list_alert_kinds(panel) == expected
 
 
-def test_offline_time_does_not_count_toward_page_delay(owner, panel, check_after):
+def test_offline_time_does_not_count_toward_page_delay(owner, panel, run_check_after):
     socket = panel.connect()
     socket.send_status(pageError=PAGE_ERROR)
     socket.disconnect()
-    check_after(hours=1)
+    run_check_after(hours=1)
     panel.connect().send_status(pageError=PAGE_ERROR)
     assert "page_failing_started" not in owner.list_activity_kinds()
 
 
-def test_page_alert_survives_reconnect(owner, panel, check_after):
+def test_page_alert_survives_reconnect(owner, panel, run_check_after):
     panel.connect().send_status(pageError=PAGE_ERROR)
-    check_after(minutes=5)
+    run_check_after(minutes=5)
     panel.connect().send_status(pageError=PAGE_ERROR)
     assert owner.list_activity_kinds() == ["page_failing_started", "panel_paired"]
 
 
-def test_unstable_load_does_not_end_page_alert(owner, panel, check_after):
+def test_unstable_load_does_not_end_page_alert(owner, panel, run_check_after):
     panel.connect().send_status(pageError=PAGE_ERROR)
-    check_after(minutes=5)
+    run_check_after(minutes=5)
     panel.connect().send_status(pageError=None, isPageStable=False)
     assert owner.list_alert_kinds(panel) == ["page_failing"]
 
 
-def test_successful_load_ends_page_alert(panel, check_after, sent_mails):
+def test_successful_load_ends_page_alert(panel, run_check_after, sent_mails):
     socket = panel.connect()
     socket.send_status(pageError=PAGE_ERROR)
-    check_after(minutes=5)
+    run_check_after(minutes=5)
     socket.send_status(pageError=None)
-    check_after(seconds=1)
+    run_check_after(seconds=1)
     assert get_subjects(sent_mails)[1:] == ["Kitchen is showing its dashboard again"]
 
 
@@ -135,31 +135,31 @@ def test_battery_alert_end_condition(owner, panel, percent, is_charging, expecte
     assert owner.list_alert_kinds(panel) == expected
 
 
-def test_alert_is_published_to_owner(owner, panel, check_after):
+def test_alert_is_published_to_owner(owner, panel, run_check_after):
     socket = owner.connect()
-    check_after(minutes=3)
+    run_check_after(minutes=3)
     (payload,) = socket.drain_payloads("panel_updated")
     assert (payload["id"], payload["openAlerts"][0]["kind"]) == (panel.id, "offline")
 
 
-def test_mail_delivery_is_published_to_owner(owner, panel, check_after):
-    check_after(minutes=3)
+def test_mail_delivery_is_published_to_owner(owner, panel, run_check_after):
+    run_check_after(minutes=3)
     socket = owner.connect()
-    check_after(seconds=15)
+    run_check_after(seconds=15)
     assert socket.drain_payloads("panel_updated")[0]["openAlerts"][0]["mailedAt"] is not None
 
 
-def test_disabled_alerts_do_not_start(owner, panel, check_after):
+def test_disabled_alerts_do_not_start(owner, panel, run_check_after):
     owner.patch(panel.path, {"alertsEnabled": False})
-    check_after(minutes=3)
+    run_check_after(minutes=3)
     panel.connect().send_status(batteryPercent=5)
     assert owner.list_activity_kinds() == ["panel_paired"]
 
 
-def test_disabling_ends_alert_without_mail(owner, panel, check_after, sent_mails):
-    check_after(minutes=3)
+def test_disabling_ends_alert_without_mail(owner, panel, run_check_after, sent_mails):
+    run_check_after(minutes=3)
     assert owner.patch(panel.path, {"alertsEnabled": False}).json["openAlerts"] == []
-    check_after(minutes=3)
+    run_check_after(minutes=3)
     assert get_subjects(sent_mails) == ["Kitchen is offline"]
 
 

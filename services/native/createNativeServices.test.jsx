@@ -12,7 +12,7 @@ test('provides the services that the fakes stand in for', () => {
     );
 });
 
-// AsyncStorage is handed in whole, and has more methods than the app calls.
+// AsyncStorage is injected unwrapped, and has more methods than the app calls.
 const adapterNames = Object.keys(fakeServices).filter(
     (name) => !['storage', 'TimePicker'].includes(name),
 );

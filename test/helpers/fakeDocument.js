@@ -1,6 +1,6 @@
 import vm from 'node:vm';
 
-/** The least of a browser window in which the app's injected scripts run unchanged. */
+/** A minimal `window` stub in which the app's injected scripts run unchanged. */
 export function createFakeDocument({ url, contentType, onMessage }) {
     const listeners = [];
     const addEventListener = (type, listener) => listeners.push({ type, listener });

@@ -32,15 +32,19 @@ const LOVELACE_CONFIGS = {
 };
 
 function runCommand({ type, url_path: urlPath }) {
-    const succeed = (result) => ({ success: true, result });
-    const fail = (code, message) => ({ success: false, error: { code, message } });
-    if (type === 'supported_features') return succeed(null);
+    const buildSuccessResult = (result) => ({ success: true, result });
+    const buildErrorResult = (code, message) => ({ success: false, error: { code, message } });
+    if (type === 'supported_features') return buildSuccessResult(null);
     if (type === 'get_panels') {
-        return succeed(Object.fromEntries(PANELS.map((panel) => [panel.url_path, panel])));
+        return buildSuccessResult(
+            Object.fromEntries(PANELS.map((panel) => [panel.url_path, panel])),
+        );
     }
-    if (type !== 'lovelace/config') return fail('unknown_command', 'Unknown command.');
+    if (type !== 'lovelace/config') return buildErrorResult('unknown_command', 'Unknown command.');
     const config = LOVELACE_CONFIGS[urlPath];
-    return config ? succeed(config) : fail('config_not_found', 'No config found.');
+    return config
+        ? buildSuccessResult(config)
+        : buildErrorResult('config_not_found', 'No config found.');
 }
 
 /** Home Assistant's /api/websocket protocol, over any `{ send(text), close() }` socket. */
@@ -50,7 +54,7 @@ function createWebSocketApi(authProvider, onFailedLogin) {
     function acceptSocket(socket) {
         const sendMessage = (message) => socket.send(JSON.stringify(message));
 
-        function authenticate(accessToken) {
+        function authenticateSocket(accessToken) {
             if (authProvider.isRevoked(accessToken) || authProvider.isExpired(accessToken)) {
                 onFailedLogin();
                 sendMessage({ type: 'auth_invalid', message: 'Invalid access token or password' });
@@ -65,7 +69,7 @@ function createWebSocketApi(authProvider, onFailedLogin) {
         return {
             handleText(text) {
                 const message = JSON.parse(text);
-                if (!accessTokensBySocket.has(socket)) authenticate(message.access_token);
+                if (!accessTokensBySocket.has(socket)) authenticateSocket(message.access_token);
                 else sendMessage({ id: message.id, type: 'result', ...runCommand(message) });
             },
             handleClose: () => accessTokensBySocket.delete(socket),

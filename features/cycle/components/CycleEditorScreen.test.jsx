@@ -134,7 +134,7 @@ describe('options', () => {
 });
 
 describe('a cycle that cannot run', () => {
-    test('says so when it is on with one entry', async () => {
+    test('shows a warning when enabled with one entry', async () => {
         await openCycleEditor({ cycle: buildCycle([KITCHEN]) });
 
         expect(screen.getByText('Not running until it has two dashboards')).toBeOnTheScreen();

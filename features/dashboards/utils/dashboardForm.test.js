@@ -35,7 +35,7 @@ describe('getTemplateChanges', () => {
         });
     });
 
-    test('leaves edited values alone', () => {
+    test('preserves edited values', () => {
         const values = { ...glanceValues, name: 'News', injectScript: '', reloadIntervalSec: null };
         expect(getTemplateChanges(values, 'dash3')).toEqual({ templateId: 'dash3' });
     });

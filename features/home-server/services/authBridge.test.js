@@ -135,7 +135,7 @@ describe('a document that sends no message', () => {
         expect(options.onFailure).toHaveBeenCalledTimes(1);
     });
 
-    test('is told apart from the previous document', async () => {
+    test('is distinguished from the previous document', async () => {
         await reportConnection('connected');
         finishLoadAndWait();
         expect(options.reloadPage).not.toHaveBeenCalled();
@@ -144,12 +144,15 @@ describe('a document that sends no message', () => {
         expect(options.reloadPage).toHaveBeenCalledTimes(1);
     });
 
-    test.each([FOREIGN_URL, `${SERVER_URL}/local/floorplan.html`])('is left alone at %s', (url) => {
-        loadDocument(url);
-        finishLoadAndWait();
-        expect(options.reloadPage).not.toHaveBeenCalled();
-        expect(jest.getTimerCount()).toBe(0);
-    });
+    test.each([FOREIGN_URL, `${SERVER_URL}/local/floorplan.html`])(
+        'is not reloaded at %s',
+        (url) => {
+            loadDocument(url);
+            finishLoadAndWait();
+            expect(options.reloadPage).not.toHaveBeenCalled();
+            expect(jest.getTimerCount()).toBe(0);
+        },
+    );
 });
 
 describe('connection health', () => {

@@ -56,7 +56,7 @@ describe('refresh schedule', () => {
         expect(countRefreshes()).toBe(1);
     });
 
-    test('replaces the stored token at launch, whatever the clock says', async () => {
+    test('replaces the stored token at launch, regardless of expiresAt', async () => {
         const [storedCredential] = readStoredCredentials(services);
         await relaunchStore();
         expect((await getAccessToken()).accessToken).not.toBe(storedCredential.accessToken);
@@ -99,7 +99,7 @@ describe('while the server is unavailable', () => {
         expect(countRefreshes()).toBe(2);
     });
 
-    test('a token that is still valid is handed out', async () => {
+    test('a token that is still valid is returned', async () => {
         await expect(getAccessToken()).resolves.toMatchObject({ expiresInSec: 300 });
     });
 

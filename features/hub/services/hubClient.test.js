@@ -43,7 +43,7 @@ test('reports a token that the hub refuses', async () => {
     expect(onTokenRefused).toHaveBeenCalledTimes(1);
 });
 
-test('does not take a reverse proxy’s 401 for a refused token', async () => {
+test('does not classify a reverse proxy’s 401 as invalid_token', async () => {
     const { url } = await startServer(401, '<h1>Unauthorized</h1>');
     const onTokenRefused = jest.fn();
 

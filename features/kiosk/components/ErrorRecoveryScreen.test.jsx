@@ -45,7 +45,7 @@ test('the Kiosk returns by itself after a render error', async () => {
     expect(getVisibleDashboardUrl()).toBe(ENERGY.url);
 });
 
-test('a setup screen that always throws gives way to the Kiosk', async () => {
+test('a setup screen that always throws is replaced by the Kiosk', async () => {
     const { webViews } = await renderKiosk({ isPro: true, settings: { nightEnabled: true } });
     await useCalendars.withImplementation(throwRenderError, async () => {
         await openSettingsByGesture();

@@ -60,7 +60,7 @@ async function renderForSubscriber(config) {
 
 beforeEach(() => jest.useFakeTimers());
 
-test('a renewal restores the effective config exactly, whatever follows the lapse', async () => {
+test('a renewal restores the effective config exactly, regardless of what follows the lapse', async () => {
     const property = fc.property(
         configArbitrary,
         eventNamesArbitrary,

@@ -57,10 +57,12 @@ def test_invalid_acknowledgement_is_bad_gateway(hub, owner, panel, open_socket, 
 
 def test_pending_commands_can_outnumber_database_pool(hub, owner, panel, open_socket):
     command_count = 20
-    may_reply = Event()
-    socket = open_socket(hub, panel.token, handle_command=lambda: {"ok": may_reply.wait(60)})
+    reply_allowed_event = Event()
+    socket = open_socket(
+        hub, panel.token, handle_command=lambda: {"ok": reply_allowed_event.wait(60)}
+    )
     with ThreadPoolExecutor(command_count) as executor:
         futures = [executor.submit(post_command, hub, owner, panel) for _ in range(command_count)]
         wait_until(lambda: len(socket.commands) == command_count, timeout_seconds=25)
-        may_reply.set()
+        reply_allowed_event.set()
     assert {future.result().status_code for future in futures} == {204}
