@@ -1,17 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { advanceTime, renderApp } from '../helpers/renderApp';
-import { PROXIMITY_SWITCH_LABEL, renderSettings } from '../helpers/settingsDriver';
-
-const PROXIMITY_ENABLED = {
-    settings: { proximityEnabled: true },
-    camera: { permission: 'granted' },
-};
-
-async function relaunchApp({ services, unmount }, route) {
-    await unmount();
-    return renderApp({ services, route });
-}
+import { advanceTime, relaunchApp } from '../helpers/renderApp';
+import {
+    PROXIMITY_ENABLED,
+    PROXIMITY_SWITCH_LABEL,
+    renderSettings,
+} from '../helpers/settingsDriver';
 
 function expectProximityBlocked({ camera, readStoredConfig }) {
     expect(readStoredConfig().settings.proximityEnabled).toBe(false);

@@ -1,11 +1,14 @@
 import { act } from '@testing-library/react-native';
 
+import { ENERGY, HOMELAB } from './configFixtures';
+import { INSTALLATION_ID } from './homeServerFixtures';
 import { installFakeHub } from './hubFake';
-import { HUB_URL, OWNER_LOGIN } from './hubFixtures';
+import { HUB_URL, OWNER_LOGIN, PAIRING } from './hubFixtures';
 import { advanceTime, createTestServices, enterText, pressButton, renderApp } from './renderApp';
 
-const INSTALLATION_ID = 'test-installation';
 const KEYCHAIN_KEY = `${INSTALLATION_ID}.hub`;
+
+export const PANEL_CONFIG = { dashboards: [ENERGY, HOMELAB], settings: { idleSec: 15 } };
 
 /**
  * Renders the app with a fake hub and saved hub credentials. `hubState` is the fake's initial
@@ -49,6 +52,10 @@ export async function renderHubApp({
             await advanceTime(1500);
         },
     };
+}
+
+export function renderPairedKiosk(options) {
+    return renderHubApp({ route: '/', pairing: PAIRING, config: PANEL_CONFIG, ...options });
 }
 
 export async function submitSignInForm({ email, password } = OWNER_LOGIN) {

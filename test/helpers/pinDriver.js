@@ -1,12 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { KITCHEN } from './configFixtures';
-import { createTestServices, pressButton, renderApp } from './renderApp';
+import { createTestServices, pressButton, relaunchApp, renderApp } from './renderApp';
 
 export const PIN = '2580';
 export const WRONG_PIN = '1111';
 
 export const queryKeypadPrompt = () => screen.queryByRole('heading', { name: 'Enter your PIN' });
+
+export const queryPinSwitch = () => screen.queryByRole('switch', { name: 'Settings PIN' });
 
 export async function enterPin(pin) {
     for (const digit of pin) await pressButton(digit);
@@ -29,8 +31,7 @@ export async function renderAppWithPin({
 } = {}) {
     const firstLaunch = await renderApp({ route: '/pin', config, services });
     const recoveryCode = await completePinSetup(PIN);
-    await firstLaunch.unmount();
-    return { ...(await renderApp({ route, services })), recoveryCode };
+    return { ...(await relaunchApp(firstLaunch, route)), recoveryCode };
 }
 
 export const triggerLockout = () => enterPin(WRONG_PIN.repeat(5));

@@ -32,10 +32,7 @@ export function createTestServices({ isPro = false, ...fakeOptions } = {}) {
     };
 }
 
-/**
- * Renders the real routes on fake timers and fake services. To relaunch, call `unmount` and pass
- * the same `services` again without `config`.
- */
+/** Renders the real routes on fake timers and fake services. */
 export async function renderApp({
     route = '/',
     isPro = false,
@@ -75,6 +72,12 @@ export async function renderApp({
             parseStoredConfig(services.storage.items.get(CONFIG_STORAGE_KEY)).config,
         unmount: () => router.unmount(),
     };
+}
+
+/** Unmounts `app` and renders a new instance at `route`, with the same storage and keychain. */
+export async function relaunchApp(app, route) {
+    await app.unmount();
+    return renderApp({ route, services: app.services });
 }
 
 /** Presses the control with this role and label, and lets the resulting navigation finish. */

@@ -7,6 +7,12 @@ import { advanceTime, createTestServices, renderApp } from './renderApp';
 
 export const PROXIMITY_SWITCH_LABEL = 'Wake on approach';
 
+/** Options of `renderSettings`. */
+export const PROXIMITY_ENABLED = {
+    settings: { proximityEnabled: true },
+    camera: { permission: 'granted' },
+};
+
 // Wide enough that the size of the thumb is less than a step.
 const SLIDER_WIDTH = 100_000;
 
@@ -19,6 +25,8 @@ export async function renderSettings({ isPro = true, camera, ...config } = {}) {
     });
     return { ...app, readSettings: () => app.readStoredConfig().settings };
 }
+
+export const getDashboardRow = ({ id }) => screen.getByTestId(`dashboard-${id}`);
 
 /** Returns the overlay style of each dimming preview on the screen, from the top down. */
 export function getPreviewStyles() {

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { ENERGY, HOMELAB } from '../../../test/helpers/configFixtures';
-import { renderHubApp } from '../../../test/helpers/hubDriver';
+import { PANEL_CONFIG, renderHubApp, renderPairedKiosk } from '../../../test/helpers/hubDriver';
 import { PAIRING } from '../../../test/helpers/hubFixtures';
 import {
     getOverlayOpacity,
@@ -10,13 +10,9 @@ import {
 } from '../../../test/helpers/kioskDriver';
 import { advanceTime } from '../../../test/helpers/renderApp';
 
-const config = { dashboards: [ENERGY, HOMELAB], settings: { idleSec: 15 } };
-
-const renderPanel = (options) => renderHubApp({ route: '/', pairing: PAIRING, config, ...options });
-
 describe('commands', () => {
     test('dim_display dims the Kiosk', async () => {
-        const app = await renderPanel();
+        const app = await renderPairedKiosk();
 
         expect(await app.sendCommand({ type: 'dim_display' })).toEqual({ ok: true });
         await advanceTime(1000);
@@ -24,7 +20,7 @@ describe('commands', () => {
     });
 
     test('wake_display wakes the Kiosk', async () => {
-        const app = await renderPanel();
+        const app = await renderPairedKiosk();
         await advanceTime(17_000, 1000);
 
         expect(await app.sendCommand({ type: 'wake_display' })).toEqual({ ok: true });
@@ -33,7 +29,7 @@ describe('commands', () => {
     });
 
     test('reload_dashboard requests the page again', async () => {
-        const app = await renderPanel();
+        const app = await renderPairedKiosk();
 
         await app.sendCommand({ type: 'reload_dashboard' });
 
@@ -41,7 +37,7 @@ describe('commands', () => {
     });
 
     test('show_dashboard switches the page without changing the saved setup', async () => {
-        const app = await renderPanel({ isPro: true });
+        const app = await renderPairedKiosk({ isPro: true });
 
         await app.sendCommand({ type: 'show_dashboard', dashboardId: HOMELAB.id });
         await advanceTime(1000);
@@ -54,7 +50,7 @@ describe('commands', () => {
         [HOMELAB.id, 'dashboard_locked'],
         ['deleted', 'dashboard_not_found'],
     ])('show_dashboard of %s on the free tier is refused with %s', async (dashboardId, error) => {
-        const app = await renderPanel();
+        const app = await renderPairedKiosk();
 
         const acknowledgement = await app.sendCommand({ type: 'show_dashboard', dashboardId });
 
@@ -62,7 +58,7 @@ describe('commands', () => {
     });
 
     test('a command is refused while a setup screen is open', async () => {
-        const app = await renderPanel({ route: '/hub' });
+        const app = await renderPairedKiosk({ route: '/hub' });
 
         const acknowledgement = await app.sendCommand({ type: 'dim_display' });
 
@@ -72,7 +68,7 @@ describe('commands', () => {
 
 describe('reconnection', () => {
     test('resends the status after a server-side disconnect', async () => {
-        const { hub } = await renderPanel();
+        const { hub } = await renderPairedKiosk();
         const statusCount = hub.getPayloads('status').length;
 
         hub.getConnection('/panel').disconnectClient();
@@ -82,7 +78,7 @@ describe('reconnection', () => {
     });
 
     test('backs off to jittered delays of 15 to 30 s', async () => {
-        const { hub } = await renderPanel({ hubState: { availability: 'down' } });
+        const { hub } = await renderPairedKiosk({ hubState: { availability: 'down' } });
         await advanceTime(3_600_000, 600_000);
 
         const times = hub.connectTimes.slice(5);
@@ -93,7 +89,7 @@ describe('reconnection', () => {
     });
 
     test('skips the backoff when the network returns', async () => {
-        const app = await renderPanel({ hubState: { availability: 'down' } });
+        const app = await renderPairedKiosk({ hubState: { availability: 'down' } });
         await act(() => app.network.setIsConnected(false));
         await advanceTime(120_000, 10_000);
 
@@ -105,7 +101,7 @@ describe('reconnection', () => {
     });
 
     test('abandons an unanswered handshake', async () => {
-        const { hub } = await renderPanel({ hubState: { availability: 'unresponsive' } });
+        const { hub } = await renderPairedKiosk({ hubState: { availability: 'unresponsive' } });
 
         hub.availability = 'up';
         await advanceTime(17_000, 1000);
@@ -114,7 +110,7 @@ describe('reconnection', () => {
     });
 
     test('stops once the token is revoked', async () => {
-        const app = await renderPanel();
+        const app = await renderPairedKiosk();
         await app.revokeToken('/panel', PAIRING.token);
         const attemptCount = app.hub.connectTimes.length;
 
@@ -127,7 +123,7 @@ describe('reconnection', () => {
 
 describe('isolation from the Kiosk', () => {
     test.each(['/', '/hub'])('%s makes no request without a hub address', async (route) => {
-        const { hub } = await renderHubApp({ route, hubUrl: null, config });
+        const { hub } = await renderHubApp({ route, hubUrl: null, config: PANEL_CONFIG });
         const fetchSpy = jest.spyOn(globalThis, 'fetch');
 
         await advanceTime(600_000, 60_000);
@@ -143,14 +139,14 @@ describe('isolation from the Kiosk', () => {
         };
 
         test('the dashboard shows at launch, with no message about the hub', async () => {
-            await renderPanel(options);
+            await renderPairedKiosk(options);
 
             expect(getVisibleDashboardUrl()).toBe(ENERGY.url);
             expect(screen.queryByText(/hub/i)).toBeNull();
         });
 
         test('the display dims and wakes on time', async () => {
-            await renderPanel(options);
+            await renderPairedKiosk(options);
             await advanceTime(16_000, 500);
             expect(getOverlayOpacity()).toBeCloseTo(0.8);
 
@@ -160,7 +156,7 @@ describe('isolation from the Kiosk', () => {
         });
 
         test('an idle Kiosk causes no React commit', async () => {
-            const app = await renderPanel(options);
+            const app = await renderPairedKiosk(options);
             await advanceTime(20_000, 1000);
             const commitCount = app.getCommitCount();
 

@@ -1,8 +1,7 @@
 import { act } from '@testing-library/react-native';
 
 import { buildCycle, ENERGY, HOMELAB } from '../../../test/helpers/configFixtures';
-import { renderHubApp } from '../../../test/helpers/hubDriver';
-import { PAIRING } from '../../../test/helpers/hubFixtures';
+import { PANEL_CONFIG, renderPairedKiosk } from '../../../test/helpers/hubDriver';
 import {
     getOverlayOpacity,
     openSettingsByGesture,
@@ -10,19 +9,15 @@ import {
 } from '../../../test/helpers/kioskDriver';
 import { advanceTime, createTestServices } from '../../../test/helpers/renderApp';
 
-const config = { dashboards: [ENERGY, HOMELAB], settings: { idleSec: 15 } };
-
-const renderPanel = (options) => renderHubApp({ route: '/', pairing: PAIRING, config, ...options });
-
 function renderFailingPanel() {
     const services = createTestServices();
     services.webViews.setResponder(() => ({ failure: 'unreachable' }));
     const dashboards = [{ ...ENERGY, url: `${ENERGY.url}?apiKey=secret` }];
-    return renderPanel({ services, config: { dashboards } });
+    return renderPairedKiosk({ services, config: { dashboards } });
 }
 
 test('reports the complete status', async () => {
-    const app = await renderPanel();
+    const app = await renderPairedKiosk();
 
     expect(app.getReportedStatus()).toEqual({
         displayState: 'awake',
@@ -41,14 +36,14 @@ test('reports the complete status', async () => {
 });
 
 test('reports the display dimming', async () => {
-    const app = await renderPanel();
+    const app = await renderPairedKiosk();
     await advanceTime(17_000, 1000);
 
     expect(app.getReportedStatus().displayState).toBe('dimmed');
 });
 
 test('reports a battery level that changes without an event', async () => {
-    const app = await renderPanel();
+    const app = await renderPairedKiosk();
 
     app.battery.getPowerState = async () => ({ level: 0.574, isCharging: false });
     await advanceTime(60_000, 10_000);
@@ -77,7 +72,7 @@ test('keeps a page error set through retries', async () => {
 });
 
 test('never reports a page as stable while it fails after each load', async () => {
-    const { hub, webViews } = await renderPanel();
+    const { hub, webViews } = await renderPairedKiosk();
 
     for (let crashCount = 0; crashCount < 5; crashCount += 1) {
         await advanceTime(40_000, 1000);
@@ -88,7 +83,7 @@ test('never reports a page as stable while it fails after each load', async () =
 });
 
 test('reports a page as stable after a minute without failure', async () => {
-    const app = await renderPanel();
+    const app = await renderPairedKiosk();
 
     await advanceTime(61_000, 1000);
 
@@ -96,9 +91,12 @@ test('reports a page as stable after a minute without failure', async () => {
 });
 
 test('reports a timeout for a page that does not load within its turn', async () => {
-    const app = await renderPanel({
+    const app = await renderPairedKiosk({
         isPro: true,
-        config: { ...config, cycle: buildCycle([ENERGY, HOMELAB], [10, 10], { preload: false }) },
+        config: {
+            ...PANEL_CONFIG,
+            cycle: buildCycle([ENERGY, HOMELAB], [10, 10], { preload: false }),
+        },
         respond: (url) => url === ENERGY.url && { failure: 'unresponsive' },
     });
 
@@ -111,7 +109,7 @@ test('reports a timeout for a page that does not load within its turn', async ()
 });
 
 test('reports the recovery of a crashed page', async () => {
-    const app = await renderPanel();
+    const app = await renderPairedKiosk();
 
     await act(() => app.webViews.getView().terminateRenderer());
     await advanceTime(2000);
@@ -122,9 +120,9 @@ test('reports the recovery of a crashed page', async () => {
 describe('with proximity on', () => {
     async function renderProximityPanel(cycle) {
         const settings = { idleSec: 15, proximityEnabled: true };
-        const app = await renderPanel({
+        const app = await renderPairedKiosk({
             services: createTestServices({ isPro: true, camera: { permission: 'granted' } }),
-            config: { ...config, cycle, settings },
+            config: { ...PANEL_CONFIG, cycle, settings },
         });
         // `isPageStable` changes once, a minute after launch.
         await advanceTime(61_000, 1000);

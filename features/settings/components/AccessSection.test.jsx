@@ -7,12 +7,11 @@ import {
     enterPin,
     PIN,
     queryKeypadPrompt,
+    queryPinSwitch,
     renderAppWithPin,
     WRONG_PIN,
 } from '../../../test/helpers/pinDriver';
 import { pressButton, pressControl, renderApp } from '../../../test/helpers/renderApp';
-
-const getPinSwitch = () => screen.getByRole('switch', { name: 'Settings PIN' });
 
 async function openPinSetup() {
     const app = await renderApp({ route: '/settings', config: { dashboards: [KITCHEN] } });
@@ -28,7 +27,7 @@ async function reopenSettings() {
 test('setting a PIN returns to Settings with the switch on', async () => {
     await openPinSetup();
     await completePinSetup(PIN);
-    expect(getPinSwitch()).toBeChecked();
+    expect(queryPinSwitch()).toBeChecked();
 });
 
 test('neither the PIN nor the recovery code is stored as plain text', async () => {
@@ -51,7 +50,7 @@ test('leaving at the recovery code stores no PIN', async () => {
     await enterPin(PIN + PIN);
     await pressButton('Back');
     await pressButton('Discard');
-    expect(getPinSwitch()).not.toBeChecked();
+    expect(queryPinSwitch()).not.toBeChecked();
     expect(app.secureStorage.items.size).toBe(0);
 });
 
@@ -61,7 +60,7 @@ test('a keychain write failure is reported and can be retried', async () => {
     await completePinSetup(PIN);
     expect(screen.getByText(/Couldn’t update the PIN/)).toBeOnTheScreen();
     await pressButton('Save PIN');
-    expect(getPinSwitch()).toBeChecked();
+    expect(queryPinSwitch()).toBeChecked();
 });
 
 test('a changed PIN replaces the previous one', async () => {
@@ -74,7 +73,7 @@ test('a changed PIN replaces the previous one', async () => {
     await enterPin(PIN);
     expect(queryKeypadPrompt()).toBeOnTheScreen();
     await enterPin('0007');
-    expect(getPinSwitch()).toBeChecked();
+    expect(queryPinSwitch()).toBeChecked();
 });
 
 test('a removed PIN is not asked for again', async () => {
@@ -83,5 +82,5 @@ test('a removed PIN is not asked for again', async () => {
     await pressControl('switch', 'Settings PIN');
     await pressButton('Remove PIN');
     await reopenSettings();
-    expect(getPinSwitch()).not.toBeChecked();
+    expect(queryPinSwitch()).not.toBeChecked();
 });

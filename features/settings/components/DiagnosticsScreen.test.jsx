@@ -4,6 +4,7 @@ import { ENERGY, KITCHEN } from '../../../test/helpers/configFixtures';
 import { buildDebugLogItems } from '../../../test/helpers/debugLogFixtures';
 import { openSettingsByGesture } from '../../../test/helpers/kioskDriver';
 import { createTestServices, pressButton, renderApp } from '../../../test/helpers/renderApp';
+import { getDashboardRow } from '../../../test/helpers/settingsDriver';
 
 jest.mock('expo-constants', () => {
     const actual = jest.requireActual('expo-constants');
@@ -15,8 +16,6 @@ const SCRIPT_ERROR = {
     repeatCount: 3,
     loggedAt: new Date(2026, 0, 3, 18, 31).getTime(),
 };
-
-const getDashboardRow = ({ id }) => screen.getByTestId(`dashboard-${id}`);
 
 async function openDiagnostics({
     dashboards = [KITCHEN, ENERGY],

@@ -1,9 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderAppWithPin, triggerLockout } from '../../../test/helpers/pinDriver';
+import { queryPinSwitch, renderAppWithPin, triggerLockout } from '../../../test/helpers/pinDriver';
 import { createTestServices, enterText, pressButton } from '../../../test/helpers/renderApp';
-
-const queryPinSwitch = () => screen.queryByRole('switch', { name: 'Settings PIN' });
 
 async function submitRecoveryCode(codeText) {
     await pressButton('Forgot PIN?');

@@ -10,11 +10,10 @@ import {
     pressButton,
     renderApp,
 } from '../../../test/helpers/renderApp';
+import { getDashboardRow } from '../../../test/helpers/settingsDriver';
 
 const HOMELAB_WITH_LOGIN = { ...HOMELAB, url: 'http://viewer:hunter2@nas.local:3000/' };
 const ENERGY_WITH_LOGIN = { ...ENERGY, url: 'http://viewer:secret@grafana.local/' };
-
-const getDashboardRow = ({ id }) => screen.getByTestId(`dashboard-${id}`);
 
 function renderImport(services, config = { dashboards: [HOMELAB] }) {
     return renderApp({ route: '/import', config, services });

@@ -16,6 +16,7 @@ import {
     advanceTime,
     createTestServices,
     pressButton,
+    relaunchApp,
     renderApp,
 } from '../../../test/helpers/renderApp';
 
@@ -24,11 +25,6 @@ const queryHeading = (name) => screen.queryByRole('heading', { name, includeHidd
 async function openLink(route) {
     await act(() => router.push(route));
     await advanceTime(100);
-}
-
-async function relaunchApp(app) {
-    await app.unmount();
-    await renderApp({ route: '/settings', services: app.services });
 }
 
 describe('entry', () => {
@@ -105,7 +101,7 @@ describe('entry', () => {
     test('a reinstall does not inherit the PIN that stays in the keychain', async () => {
         const app = await renderAppWithPin();
         app.storage.items.clear();
-        await relaunchApp(app);
+        await relaunchApp(app, '/settings');
         expect(queryHeading('Settings')).toBeOnTheScreen();
     });
 });
@@ -131,7 +127,7 @@ describe('lockout', () => {
     test('survives a relaunch', async () => {
         const app = await renderAppWithPin();
         await triggerLockout();
-        await relaunchApp(app);
+        await relaunchApp(app, '/settings');
         await enterPin(PIN);
         expect(screen.getByText(/Too many tries/)).toBeOnTheScreen();
     });
@@ -142,7 +138,7 @@ describe('lockout', () => {
         jest.setSystemTime(startTime + 86_400_000);
         await triggerLockout();
         jest.setSystemTime(startTime);
-        await relaunchApp(app);
+        await relaunchApp(app, '/settings');
         await advanceTime(30_000, 1000);
         await enterPin(PIN);
         expect(queryHeading('Settings')).toBeOnTheScreen();
@@ -151,7 +147,7 @@ describe('lockout', () => {
     test('the correct PIN resets the failure count', async () => {
         const app = await renderAppWithPin();
         await enterPin(WRONG_PIN.repeat(4) + PIN);
-        await relaunchApp(app);
+        await relaunchApp(app, '/settings');
         await enterPin(WRONG_PIN);
         expect(screen.getByText('Wrong PIN. Try again.')).toBeOnTheScreen();
     });

@@ -2,12 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { advanceTime, pressButton, pressControl } from '../../../test/helpers/renderApp';
-import { PROXIMITY_SWITCH_LABEL, renderSettings } from '../../../test/helpers/settingsDriver';
-
-const PROXIMITY_ENABLED = {
-    settings: { proximityEnabled: true },
-    camera: { permission: 'granted' },
-};
+import {
+    PROXIMITY_ENABLED,
+    PROXIMITY_SWITCH_LABEL,
+    renderSettings,
+} from '../../../test/helpers/settingsDriver';
 
 const pressSwitch = () => pressControl('switch', PROXIMITY_SWITCH_LABEL);
 const queryBanner = () => screen.queryByText(/isn’t allowed to use the camera/);
