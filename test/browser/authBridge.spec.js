@@ -6,7 +6,7 @@ import {
 } from '../../features/home-server/utils/bridgeScripts';
 import { createSignedInServices, launchCredentialStore } from '../helpers/homeServerCredentials';
 import { TOKEN_PATTERN } from '../helpers/homeServerFixtures';
-import { test as baseTest, expect } from '../helpers/homeServerPlaywright';
+import { test as baseTest, expect } from '../playwright/homeServerFixtures';
 
 const NONCE = 'view-nonce';
 const FOREIGN_PAGE = `<!doctype html><script>

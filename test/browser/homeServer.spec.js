@@ -1,11 +1,6 @@
 import { buildHomeService, TOKEN_PATTERN } from '../helpers/homeServerFixtures';
-import {
-    expect,
-    getLoginFrame,
-    pressButton,
-    submitLogin,
-    test,
-} from '../helpers/homeServerPlaywright';
+import { pressButton } from '../playwright/controls';
+import { expect, getLoginFrame, submitLogin, test } from '../playwright/homeServerFixtures';
 
 async function expectSignedInDashboard(page) {
     const dashboardFrame = page.locator('iframe').first().contentFrame();

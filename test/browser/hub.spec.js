@@ -1,11 +1,8 @@
+import { enterText, getButton, getText, pressButton } from '../playwright/controls';
 import {
-    enterText,
     expect,
-    getButton,
-    getText,
     OWNER_LOGIN,
     pairPanel,
-    pressButton,
     signIn,
     submitHubAddress,
     submitSignInForm,

@@ -1,4 +1,5 @@
 import testLogins from '../../dev/testLogins.json';
+import { enterText, getText, pressButton } from './controls';
 import { test as baseTest } from './fixtures';
 import { startHubProxy } from './hubProxy';
 
@@ -58,17 +59,6 @@ export const test = baseTest.extend({
         });
     },
 });
-
-export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-
-export const pressButton = (page, name) => getButton(page, name).click();
-
-/** Covered screens stay in the document, so text is looked up among visible elements. */
-export const getText = (page, text) => page.getByText(text).filter({ visible: true }).first();
-
-export function enterText(page, label, text) {
-    return page.getByRole('textbox', { name: label, exact: true }).fill(text);
-}
 
 export async function submitHubAddress(page, hubUrl) {
     await enterText(page, 'Hub address', hubUrl);

@@ -6,6 +6,7 @@ import {
     KITCHEN,
     LONGEST_DASHBOARD,
 } from '../helpers/configFixtures';
+import { pressButton } from '../playwright/controls';
 import { expect, test } from '../playwright/fixtures';
 
 const dashboards = [KITCHEN, ENERGY, GREENHOUSE, HOMELAB];
@@ -43,6 +44,6 @@ test('Cycle Editor: options and a typed duration', async ({ page, openApp, captu
     await captureScreen('cycle-options', { scrollTarget: page.getByText('Keep pages loaded') });
     await page.getByRole('button', { name: 'Time for Energy: 40 s' }).click();
     await page.getByLabel('Duration').fill('5');
-    await page.getByRole('button', { name: 'Set', exact: true }).click();
+    await pressButton(page, 'Set');
     await captureScreen('cycle-duration-invalid');
 });

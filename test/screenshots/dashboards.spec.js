@@ -7,24 +7,21 @@ import {
     KITCHEN,
     LONGEST_DASHBOARD,
 } from '../helpers/configFixtures';
+import { enterText, getText, pressButton } from '../playwright/controls';
 import { expect, test } from '../playwright/fixtures';
-
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const fillField = (page, label, text) => page.getByLabel(label, { exact: true }).fill(text);
-const waitForText = (page, text) => expect(page.getByText(text).last()).toBeVisible();
 
 test('Onboarding', async ({ page, openApp, captureScreen }) => {
     await openApp();
-    await waitForText(page, 'Choose what to show');
+    await getText(page, 'Choose what to show').waitFor();
     await captureScreen('dashboards-onboarding');
     await captureScreen('dashboards-onboarding-end', { scrollTarget: page.getByText('Use a hub') });
 });
 
 test('empty list and Add', async ({ page, openApp, captureScreen }) => {
     await openApp({ route: '/dashboards' });
-    await waitForText(page, 'No dashboards yet');
+    await getText(page, 'No dashboards yet').waitFor();
     await captureScreen('dashboards-list-empty');
-    await clickButton(page, 'Add dashboard');
+    await pressButton(page, 'Add dashboard');
     await captureScreen('dashboards-add');
 });
 
@@ -32,9 +29,9 @@ test('list of a subscriber', async ({ page, openApp, captureScreen }) => {
     const dashboards = [KITCHEN, ENERGY, GREENHOUSE, HOMELAB];
     const cycle = buildCycle([KITCHEN, ENERGY, GREENHOUSE]);
     await openApp({ route: '/dashboards', isPro: true, config: { dashboards, cycle } });
-    await waitForText(page, '4 of 5');
+    await getText(page, '4 of 5').waitFor();
     await captureScreen('dashboards-list');
-    await clickButton(page, 'Energy');
+    await pressButton(page, 'Energy');
     await captureScreen('dashboards-list-actions');
 });
 
@@ -46,41 +43,41 @@ test('list at the limit, with the longest content', async ({ page, openApp, capt
     ];
     const config = { dashboards, cycle: buildCycle(dashboards) };
     await openApp({ route: '/dashboards', isPro: true, config });
-    await waitForText(page, '5 of 5');
+    await getText(page, '5 of 5').waitFor();
     await captureScreen('dashboards-list-full');
-    await clickButton(page, LONGEST_DASHBOARD.name);
-    await clickButton(page, 'Delete');
+    await pressButton(page, LONGEST_DASHBOARD.name);
+    await pressButton(page, 'Delete');
     await captureScreen('dashboards-list-delete');
 });
 
 test('list on the free tier', async ({ page, openApp, captureScreen }) => {
     await openApp({ route: '/dashboards', config: { dashboards: [KITCHEN] } });
-    await waitForText(page, '1 of 1');
+    await getText(page, '1 of 1').waitFor();
     await captureScreen('dashboards-list-free');
 });
 
 test('list after a lapse', async ({ page, openApp, captureScreen }) => {
     await openApp({ route: '/dashboards', config: { dashboards: FIVE_DASHBOARDS } });
-    await waitForText(page, '4 locked');
+    await getText(page, '4 locked').waitFor();
     await captureScreen('dashboards-list-locked');
-    await clickButton(page, 'Energy');
+    await pressButton(page, 'Energy');
     await captureScreen('dashboards-list-locked-actions');
 });
 
 test('editor for a new dashboard', async ({ page, openApp, captureScreen }) => {
     await openApp();
-    await clickButton(page, 'Grafana');
+    await pressButton(page, 'Grafana');
     await captureScreen('dashboards-editor-new');
-    await fillField(page, 'Address', 'grafana.local::3000');
-    await clickButton(page, 'Save');
+    await enterText(page, 'Address', 'grafana.local::3000');
+    await pressButton(page, 'Save');
     await captureScreen('dashboards-editor-invalid');
-    await fillField(page, 'Name', LONGEST_DASHBOARD.name);
-    await fillField(page, 'Address', LONGEST_DASHBOARD.url);
+    await enterText(page, 'Name', LONGEST_DASHBOARD.name);
+    await enterText(page, 'Address', LONGEST_DASHBOARD.url);
     await captureScreen('dashboards-editor-longest');
     await captureScreen('dashboards-editor-public-host', {
         scrollTarget: page.getByText('Ignore TLS errors'),
     });
-    await clickButton(page, 'Back');
+    await pressButton(page, 'Back');
     await captureScreen('dashboards-editor-discard');
 });
 
@@ -93,40 +90,40 @@ test('editor sheets', async ({ page, openApp, captureScreen }) => {
         login: 'Page login',
     };
     for (const [sheetName, rowTitle] of Object.entries(rowTitles)) {
-        await clickButton(page, rowTitle);
+        await pressButton(page, rowTitle);
         await captureScreen(`dashboards-editor-${sheetName}`);
-        await clickButton(page, 'Close');
+        await pressButton(page, 'Close');
     }
 });
 
 test('page script', async ({ page, openApp, captureScreen }) => {
     await openApp({ route: '/dashboard-editor?templateId=dash5', isPro: true });
-    await clickButton(page, 'Page script');
+    await pressButton(page, 'Page script');
     await captureScreen('dashboards-editor-script');
-    await fillField(page, 'Script', 'document.querySelector(“nav”).remove();');
-    await clickButton(page, 'Done');
+    await enterText(page, 'Script', 'document.querySelector(“nav”).remove();');
+    await pressButton(page, 'Done');
     await captureScreen('dashboards-editor-script-invalid');
 });
 
 test('saved login', async ({ page, openApp, captureScreen }) => {
     const config = { dashboards: [{ ...KITCHEN, credentialRef: 'missing' }] };
     await openApp({ route: '/dashboard-editor?dashboardId=kitchen', config });
-    await fillField(page, 'Address', 'http://owner:secret@homeassistant.local:8123');
-    await clickButton(page, 'Save');
-    await waitForText(page, 'Saved Kitchen.');
+    await enterText(page, 'Address', 'http://owner:secret@homeassistant.local:8123');
+    await pressButton(page, 'Save');
+    await getText(page, 'Saved Kitchen.').waitFor();
     await captureScreen('dashboards-list-saved');
     await expect(page.getByText('Saved Kitchen.')).toBeHidden();
-    await clickButton(page, 'Kitchen');
-    await clickButton(page, 'Edit');
-    await clickButton(page, 'Page login');
+    await pressButton(page, 'Kitchen');
+    await pressButton(page, 'Edit');
+    await pressButton(page, 'Page login');
     await captureScreen('dashboards-editor-login-saved');
-    await clickButton(page, 'Close');
-    await fillField(page, 'Address', 'http://nas.local:8123');
+    await pressButton(page, 'Close');
+    await enterText(page, 'Address', 'http://nas.local:8123');
     await captureScreen('dashboards-editor-origin-changed');
-    await fillField(page, 'Address', 'http://guest:secret@nas.local:8123');
-    await clickButton(page, 'Page login');
-    await clickButton(page, 'Done');
-    await fillField(page, 'Address', 'https://home.example.org');
+    await enterText(page, 'Address', 'http://guest:secret@nas.local:8123');
+    await pressButton(page, 'Page login');
+    await pressButton(page, 'Done');
+    await enterText(page, 'Address', 'https://home.example.org');
     await captureScreen('dashboards-editor-foreign-login', {
         scrollTarget: page.getByText('Remove login'),
     });
@@ -142,7 +139,7 @@ for (const [restriction, query] of Object.entries({
             route: `/dashboard-editor?${query}`,
             config: { dashboards: [KITCHEN, ENERGY] },
         });
-        await waitForText(page, 'Go to Dashboards');
+        await getText(page, 'Go to Dashboards').waitFor();
         await captureScreen(`dashboards-editor-${restriction}`);
     });
 }

@@ -4,7 +4,8 @@ import {
     buildHomeService,
     HOME_SERVER_URL,
 } from '../helpers/homeServerFixtures';
-import { getLoginFrame, pressButton, submitLogin, test } from '../helpers/homeServerPlaywright';
+import { pressButton } from '../playwright/controls';
+import { getLoginFrame, submitLogin, test } from '../playwright/homeServerFixtures';
 
 const LONGEST_SERVER_URL = new URL(LONGEST_DASHBOARD.url).origin;
 

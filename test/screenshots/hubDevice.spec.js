@@ -1,9 +1,7 @@
 import { ENERGY, LONGEST_DASHBOARD } from '../helpers/configFixtures';
+import { enterText, getText, pressButton } from '../playwright/controls';
 import {
-    enterText,
-    getText,
     OWNER_LOGIN,
-    pressButton,
     submitHubAddress,
     submitPairingForm,
     submitSignInForm,

@@ -2,14 +2,8 @@ import { io } from 'socket.io-client';
 
 import { LONGEST_DASHBOARD } from '../helpers/configFixtures';
 import { KITCHEN_PANEL } from '../helpers/hubFixtures';
-import {
-    enterText,
-    getText,
-    OWNER_LOGIN,
-    pressButton,
-    signIn,
-    test,
-} from '../playwright/hubFixtures';
+import { enterText, getText, pressButton } from '../playwright/controls';
+import { OWNER_LOGIN, signIn, test } from '../playwright/hubFixtures';
 
 const SCROLLED = { shouldScroll: true };
 

@@ -1,21 +1,21 @@
 import { KITCHEN } from '../helpers/configFixtures';
+import { pressButton } from '../playwright/controls';
 import { expect, test } from '../playwright/fixtures';
 
 const PIN = '2580';
 const WRONG_PIN = '1111';
 const SETTINGS = { route: '/settings', config: { dashboards: [KITCHEN] } };
 
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const getPinSwitch = (page) => page.getByRole('switch', { name: 'Settings PIN' });
 
 async function enterPin(page, digits) {
-    for (const digit of digits) await clickButton(page, digit);
+    for (const digit of digits) await pressButton(page, digit);
 }
 
 async function setPinAndRelaunch(page) {
     await getPinSwitch(page).click();
     await enterPin(page, PIN + PIN);
-    await clickButton(page, 'Save PIN');
+    await pressButton(page, 'Save PIN');
     await page.waitForURL('**/settings');
     await page.reload();
     await expect(page.getByText('Enter your PIN')).toBeVisible();
@@ -31,7 +31,7 @@ test('PIN setup and removal', async ({ page, openApp, captureScreen }) => {
     await captureScreen('pin-mismatch');
     await enterPin(page, PIN + PIN);
     await captureScreen('pin-recovery-code');
-    await clickButton(page, 'Save PIN');
+    await pressButton(page, 'Save PIN');
     await expect(getPinSwitch(page)).toBeChecked();
     await captureScreen('pin-saved', { scrollTarget: getPinSwitch(page) });
     await getPinSwitch(page).click();
@@ -47,16 +47,16 @@ test('PIN keypad', async ({ page, openApp, captureScreen }) => {
     await enterPin(page, WRONG_PIN.repeat(4));
     await expect(page.getByText('Too many tries')).toBeVisible();
     await captureScreen('pin-lockout');
-    await clickButton(page, 'Forgot PIN?');
+    await pressButton(page, 'Forgot PIN?');
     await captureScreen('pin-forgotten');
 });
 
 test('PIN recovery without a device passcode', async ({ page, openApp, captureScreen }) => {
     await openApp({ ...SETTINGS, fakes: { deviceAuthentication: { hasPasscode: false } } });
     await setPinAndRelaunch(page);
-    await clickButton(page, 'Forgot PIN?');
+    await pressButton(page, 'Forgot PIN?');
     await page.getByRole('textbox', { name: 'Recovery code' }).fill('7KQ2-M9XD-4TBE');
-    await clickButton(page, 'Use recovery code');
+    await pressButton(page, 'Use recovery code');
     await captureScreen('pin-wrong-recovery-code');
 });
 

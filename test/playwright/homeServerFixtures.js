@@ -1,8 +1,8 @@
 import testLogins from '../../dev/testLogins.json';
 import { startHomeServer } from '../home-server/startHomeServer';
-import { test as baseTest } from '../playwright/fixtures';
+import { test as baseTest } from './fixtures';
 
-export { expect } from '../playwright/fixtures';
+export { expect } from './fixtures';
 
 export const test = baseTest.extend({
     tokenLifetimeSec: [1800, { option: true }],
@@ -13,8 +13,6 @@ export const test = baseTest.extend({
         await homeServer.stop();
     },
 });
-
-export const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 export const getLoginFrame = (page) => page.getByTitle('Home Assistant login').contentFrame();
 
