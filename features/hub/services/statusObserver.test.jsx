@@ -140,6 +140,7 @@ describe('with proximity on', () => {
         hub.socketEvents.length = 0;
 
         await advanceTime(17_000, 1000);
+        expect(getOverlayOpacity()).toBeCloseTo(0.8);
         await act(() => camera.setIsFacePresent(true));
         await advanceTime(1000);
 

@@ -39,6 +39,7 @@ test('a passcode added after the PIN was set cannot remove it', async () => {
     await renderAppWithPin({ services });
     services.deviceAuthentication.setState({ hasPasscode: true });
     await pressButton('Forgot PIN?');
+    expect(screen.getByLabelText('Recovery code')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Use device passcode' })).toBeNull();
 });
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { TEMPLATES } from '../../../../constants/templates';
+import { CONFIG_STORAGE_KEY } from '../../../../services/configStore';
 import { ENERGY } from '../../../../test/helpers/configFixtures';
 import {
     advanceTime,
@@ -180,13 +181,16 @@ describe('saving', () => {
         const app = await openTemplate('custom');
         await enterText('Address', 'nas');
         const { setItem } = app.storage;
-        app.storage.setItem = (key, value) =>
-            new Promise((resolve) => setTimeout(() => resolve(setItem(key, value)), 500));
+        app.storage.setItem = jest.fn(
+            (key, value) =>
+                new Promise((resolve) => setTimeout(() => resolve(setItem(key, value)), 500)),
+        );
 
         await pressButton('Save');
         await pressButton('Save');
         await advanceTime(1500);
 
-        expect(app.readStoredConfig().dashboards).toHaveLength(1);
+        const writtenKeys = app.storage.setItem.mock.calls.map(([key]) => key);
+        expect(writtenKeys.filter((key) => key === CONFIG_STORAGE_KEY)).toHaveLength(1);
     });
 });

@@ -17,6 +17,16 @@ async function saveDashboard() {
     return app.readStoredConfig().dashboards[0];
 }
 
+test('the idle override can be cleared', async () => {
+    const dashboards = [{ ...ENERGY, idleSecondsOverride: 30 }];
+    app = await renderApp({ ...EDITOR, config: { dashboards } });
+
+    await pressButton('Dim after');
+    await pressControl('radio', 'Same as Settings');
+
+    expect(await saveDashboard()).toMatchObject({ idleSecondsOverride: null });
+});
+
 describe('on the free tier', () => {
     beforeEach(async () => {
         app = await renderApp(EDITOR);
@@ -36,15 +46,6 @@ describe('on the free tier', () => {
         await pressButton('Set');
 
         expect(await saveDashboard()).toMatchObject({ idleSecondsOverride: 45 });
-    });
-
-    test('the idle override can be cleared', async () => {
-        await pressButton('Dim after');
-        await pressControl('radio', '30 s');
-        await pressButton('Dim after');
-        await pressControl('radio', 'Same as Settings');
-
-        expect(await saveDashboard()).toMatchObject({ idleSecondsOverride: null });
     });
 
     test('the timed reload is stored', async () => {
