@@ -44,16 +44,6 @@ describe('free tier', () => {
         expect(getPathname()).toBe('/upgrade');
         expect(readSettings()).toEqual(expectedSettings);
     });
-
-    test('a lapse shows paid settings as off and keeps their saved values', async () => {
-        const settings = { nightEnabled: true, overlayColor: '#331A00', proximityEnabled: true };
-        const app = await renderSettings({ settings, camera: { permission: 'granted' } });
-        await act(() => app.billing.setPro(false));
-        expect(screen.getByRole('switch', { name: 'Night mode' })).not.toBeChecked();
-        expect(screen.getByRole('switch', { name: PROXIMITY_SWITCH_LABEL })).not.toBeChecked();
-        expect(screen.getByRole('radio', { name: 'Black' })).toBeChecked();
-        expect(app.readSettings()).toMatchObject(settings);
-    });
 });
 
 describe('suspended dimming banner', () => {
@@ -93,5 +83,27 @@ describe('subscription links', () => {
         jest.spyOn(billing, 'restore').mockResolvedValue({ pro: true, expiresAt: null });
         await pressButton('Restore purchases');
         expect(screen.getByText('You’re subscribed')).toBeOnTheScreen();
+    });
+});
+
+describe('after a lapse', () => {
+    const settings = { nightEnabled: true, overlayColor: '#331A00', proximityEnabled: true };
+
+    async function renderLapsedSettings() {
+        const app = await renderSettings({ settings, camera: { permission: 'granted' } });
+        await act(() => app.billing.setPro(false));
+        return app;
+    }
+
+    test('paid settings are shown as off', async () => {
+        await renderLapsedSettings();
+        expect(screen.getByRole('switch', { name: 'Night mode' })).not.toBeChecked();
+        expect(screen.getByRole('switch', { name: PROXIMITY_SWITCH_LABEL })).not.toBeChecked();
+        expect(screen.getByRole('radio', { name: 'Black' })).toBeChecked();
+    });
+
+    test('paid settings keep their saved values', async () => {
+        const app = await renderLapsedSettings();
+        expect(app.readSettings()).toMatchObject(settings);
     });
 });

@@ -61,14 +61,19 @@ test('a refused code shows its error and keeps the input', async () => {
     expect(screen.getByLabelText('Panel name')).toHaveDisplayValue('Bedroom');
 });
 
-test('pairing while signed in needs no code and ends the session', async () => {
+test('pairing while signed in needs no code', async () => {
     const app = await openPairingForm({ session: SESSION });
 
     await pressButton('Pair');
 
-    expect(app.readCredentials()).toMatchObject({
-        pairing: { token: PAIRING.token },
-        session: null,
-    });
+    expect(app.readCredentials().pairing.token).toBe(PAIRING.token);
+});
+
+test('pairing while signed in ends the session', async () => {
+    const app = await openPairingForm({ session: SESSION });
+
+    await pressButton('Pair');
+
+    expect(app.readCredentials().session).toBeNull();
     expect(app.hub.revokedTokens).toContain(SESSION.token);
 });
