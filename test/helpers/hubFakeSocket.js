@@ -54,6 +54,9 @@ export function createFakeSocket(url, { auth }, state) {
                 });
                 return acknowledgement;
             },
+            /** Emits an event that server/openapi.json does not describe, as a newer hub may. */
+            emitUnvalidatedEvent: (eventName, payload, acknowledge) =>
+                emitter.emit(eventName, payload, acknowledge),
         },
     };
     return socket;

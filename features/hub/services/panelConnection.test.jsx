@@ -57,6 +57,18 @@ describe('commands', () => {
         expect(acknowledgement).toEqual({ ok: false, error });
     });
 
+    test('an unknown command is ignored', async () => {
+        const { hub } = await renderPairedKiosk();
+        const connection = hub.getConnection('/panel');
+        const acknowledge = jest.fn();
+
+        connection.emitUnvalidatedEvent('command', { type: 'restart_device' }, acknowledge);
+        await advanceTime(100);
+
+        expect(acknowledge).not.toHaveBeenCalled();
+        expect(hub.getConnection('/panel')).toBe(connection);
+    });
+
     test('a command is refused while a setup screen is open', async () => {
         const app = await renderPairedKiosk({ route: '/hub' });
 
