@@ -2,11 +2,21 @@ import { ENERGY, LONGEST_DASHBOARD } from '../helpers/configFixtures';
 import { enterText, getText, pressButton } from '../playwright/controls';
 import {
     OWNER_LOGIN,
+    pairPanel,
     submitHubAddress,
     submitPairingForm,
     submitSignInForm,
     test,
 } from '../playwright/hubFixtures';
+
+/** Keeps the handshake timeout from ending a state while its screenshots are being captured. */
+function disableLongTimeouts(page) {
+    return page.addInitScript(() => {
+        const { setTimeout } = window;
+        window.setTimeout = (callback, delayMs, ...values) =>
+            delayMs > 10_000 ? 0 : setTimeout(callback, delayMs, ...values);
+    });
+}
 
 test('this device as a panel', async ({ page, openApp, hub, callHub, captureState }) => {
     await openApp({ route: '/hub', config: { dashboards: [ENERGY] } });
@@ -43,6 +53,26 @@ test('this device as a panel', async ({ page, openApp, hub, callHub, captureStat
     hub.setAvailability('up');
     await page.reload();
     await captureState('no-longer-paired', 'This panel is no longer paired');
+});
+
+test('failed backup and pending connection', async ({
+    page,
+    openApp,
+    hub,
+    callHub,
+    captureState,
+}) => {
+    await openApp({ route: '/hub', config: { dashboards: [ENERGY] } });
+    await page.route(`${hub.url}/api/v1/panel/backups`, (route) => route.abort());
+    const { code } = await callHub('POST', '/pairing-codes');
+    await pairPanel(page, { hubUrl: hub.url, code, name: 'Bedroom' });
+    await getText(page, 'Paired as “Bedroom”.').waitFor({ state: 'hidden' });
+    await captureState('backup-failed', /The last backup failed/, { shouldScroll: true });
+
+    hub.setAvailability('unresponsive');
+    await disableLongTimeouts(page);
+    await page.reload();
+    await captureState('connecting', /^Connecting$/);
 });
 
 test('sign-in and password reset', async ({ page, openApp, hub, captureState }) => {
