@@ -11,9 +11,8 @@ import {
     pressControl,
     renderApp,
 } from '../../../test/helpers/renderApp';
+import { renderSettings } from '../../../test/helpers/settingsDriver';
 
-const renderSettings = (options) =>
-    renderApp({ route: '/settings', config: { dashboards: [KITCHEN] }, ...options });
 const advanceSeconds = (seconds) => advanceTime(seconds * 1000, 1000);
 const getSlider = () => screen.getByRole('adjustable', { name: 'Dim level' });
 
@@ -25,7 +24,7 @@ async function expectReturnAfterTimeout(app) {
 }
 
 test('an untouched setup screen returns to the Kiosk after 2 minutes', async () => {
-    await expectReturnAfterTimeout(await renderSettings());
+    await expectReturnAfterTimeout(await renderSettings({ isPro: false }));
 });
 
 test('an untouched PIN keypad returns to the Kiosk after 2 minutes', async () => {
@@ -38,14 +37,14 @@ test.each([
     ['a change saved with a screen reader', () => adjustSlider('Dim level', 'decrement')],
     ['navigation with a screen reader', () => pressButton('Diagnostics')],
 ])('%s restarts the timeout', async (description, performActivity) => {
-    const app = await renderSettings();
+    const app = await renderSettings({ isPro: false });
     await advanceSeconds(100);
     await performActivity();
     await expectReturnAfterTimeout(app);
 });
 
 test('a touch inside a sheet restarts the timeout', async () => {
-    const app = await renderSettings();
+    const app = await renderSettings({ isPro: false });
     await pressButton('Export setup');
     await advanceSeconds(100);
     await fireEvent(screen.getByText('In the file'), 'touchStart');
@@ -53,7 +52,7 @@ test('a touch inside a sheet restarts the timeout', async () => {
 });
 
 test('a touch causes no React commit', async () => {
-    const app = await renderSettings();
+    const app = await renderSettings({ isPro: false });
     const commitCount = app.getCommitCount();
     await fireEvent(getSlider(), 'touchStart');
     await advanceSeconds(1);
@@ -61,7 +60,7 @@ test('a touch causes no React commit', async () => {
 });
 
 test('unsaved input suspends the timeout until it is saved', async () => {
-    const app = await renderSettings();
+    const app = await renderSettings({ isPro: false });
     await pressControl('switch', 'Settings PIN');
     await enterPin(PIN + PIN);
     await advanceSeconds(180);
@@ -72,13 +71,13 @@ test('unsaved input suspends the timeout until it is saved', async () => {
 test('an open file picker suspends the timeout', async () => {
     const services = createTestServices();
     services.files.pickFile = () => new Promise(() => {});
-    const app = await renderSettings({ route: '/import', services });
+    const app = await renderApp({ route: '/import', config: { dashboards: [KITCHEN] }, services });
     await advanceSeconds(180);
     expect(app.getPathname()).toBe('/import');
 });
 
 test('a setup screen stays open when there is no dashboard', async () => {
-    const app = await renderSettings({ config: { dashboards: [] } });
+    const app = await renderSettings({ isPro: false, dashboards: [] });
     await advanceSeconds(180);
     expect(app.getPathname()).toBe('/settings');
 });
