@@ -13,13 +13,16 @@ import { advanceTime, pressButton, renderApp } from '../../test/helpers/renderAp
 const getGestureConfig = (testId) => getByGestureTestId(testId).config;
 const performPullGesture = (translationY) => performGesture('pull-to-refresh', { translationY });
 
-test.each(['three-finger-hold', 'corner-hold'])('%s opens Settings', async (gestureTestId) => {
-    const { getPathname } = await renderKiosk();
+test.each(['three-finger-long-press', 'corner-long-press'])(
+    '%s opens Settings',
+    async (gestureTestId) => {
+        const { getPathname } = await renderKiosk();
 
-    await performGesture(gestureTestId);
+        await performGesture(gestureTestId);
 
-    expect(getPathname()).toBe('/settings');
-});
+        expect(getPathname()).toBe('/settings');
+    },
+);
 
 test('the accessibility action opens Settings', async () => {
     const { getPathname } = await renderKiosk();
@@ -43,7 +46,7 @@ test.each(['unreachable', 'unresponsive'])(
 test('the three-finger hold takes 2 s', async () => {
     await renderKiosk();
 
-    expect(getGestureConfig('three-finger-hold')).toMatchObject({
+    expect(getGestureConfig('three-finger-long-press')).toMatchObject({
         numberOfPointers: 3,
         minDurationMs: 2000,
     });
@@ -52,7 +55,7 @@ test('the three-finger hold takes 2 s', async () => {
 test('the corner hold takes 3 s in the top right corner', async () => {
     await renderKiosk();
 
-    expect(getGestureConfig('corner-hold')).toMatchObject({
+    expect(getGestureConfig('corner-long-press')).toMatchObject({
         minDurationMs: 3000,
         hitSlop: { top: 0, right: 0, width: 80, height: 80 },
     });

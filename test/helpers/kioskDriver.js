@@ -51,7 +51,7 @@ export async function performGesture(gestureTestId, event) {
 }
 
 export async function openSettingsByGesture() {
-    await performGesture('three-finger-hold');
+    await performGesture('three-finger-long-press');
     await advanceTime(200);
 }
 

@@ -34,10 +34,10 @@ const FIELD_NAMES_BY_CODE = {
 
 /** A failed request does not tell a certificate error from an outage, so this names both. */
 export function describeUnreachableHub(hubUrl) {
-    const advice = `${getUrlHost(hubUrl)} isn’t answering. Check that the hub is running and that this device is on its network.`;
+    const baseMessage = `${getUrlHost(hubUrl)} isn’t answering. Check that the hub is running and that this device is on its network.`;
     return hubUrl.startsWith('https:')
-        ? `${advice} With HTTPS, a likely cause is a certificate that this device doesn’t trust.`
-        : advice;
+        ? `${baseMessage} With HTTPS, a likely cause is a certificate that this device doesn’t trust.`
+        : baseMessage;
 }
 
 /** Returns the text that tells the user about a HubError. */

@@ -9,7 +9,7 @@ const BADGES_BY_DISPLAY_STATE = {
     dimmed: DIMMED_BADGE,
 };
 
-const ALERT_PHRASES = {
+const ALERT_TEXTS = {
     offline: 'has been offline',
     page_failing: 'hasn’t been able to load a dashboard',
     battery_low: 'has been low on battery',
@@ -50,7 +50,7 @@ export function summarizePanel({ isOnline, lastSeenAt, status }, formatTime) {
 }
 
 export function describeAlert(panelName, { kind, startedAt, mailedAt }, formatTime) {
-    const phrase = ALERT_PHRASES[kind] ?? 'has needed attention';
+    const alertText = ALERT_TEXTS[kind] ?? 'has needed attention';
     const mailSuffix = mailedAt ? ' The hub has emailed you.' : '';
-    return `${panelName} ${phrase} since ${formatTime(startedAt)}.${mailSuffix}`;
+    return `${panelName} ${alertText} since ${formatTime(startedAt)}.${mailSuffix}`;
 }

@@ -14,14 +14,17 @@ function isManualReload({ display, pages, cyclePosition }) {
 
 export default function RefreshIndicator({ pullDistance }) {
     const isReloading = useKioskState(isManualReload);
-    const travel = useSafeAreaInsets().top + sizes.button + spacing.xxl;
+    const maxTranslateY = useSafeAreaInsets().top + sizes.button + spacing.xxl;
 
     const pullStyle = useAnimatedStyle(() => {
         const pullProgress = Math.min(Math.max(pullDistance.get() / PULL_TRIGGER_DISTANCE, 0), 1);
         const progress = isReloading ? 1 : pullProgress;
         return {
             opacity: progress,
-            transform: [{ translateY: progress * travel }, { rotate: `${progress * 360}deg` }],
+            transform: [
+                { translateY: progress * maxTranslateY },
+                { rotate: `${progress * 360}deg` },
+            ],
         };
     });
 

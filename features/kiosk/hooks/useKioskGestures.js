@@ -50,7 +50,7 @@ function usePullGesture(pullDistance) {
 export default function useKioskGestures({ overlayOpacity, pullDistance, onOpenSettings }) {
     const insets = useSafeAreaInsets();
     const threeFingerLongPress = useLongPressGesture({
-        testID: 'three-finger-hold',
+        testID: 'three-finger-long-press',
         numberOfPointers: 3,
         minDuration: THREE_FINGER_LONG_PRESS_MS,
         maxDistance: LONG_PRESS_MAX_DISTANCE,
@@ -58,7 +58,7 @@ export default function useKioskGestures({ overlayOpacity, pullDistance, onOpenS
         onActivate: onOpenSettings,
     });
     const cornerLongPress = useLongPressGesture({
-        testID: 'corner-hold',
+        testID: 'corner-long-press',
         minDuration: CORNER_LONG_PRESS_MS,
         maxDistance: LONG_PRESS_MAX_DISTANCE,
         runOnJS: true,
