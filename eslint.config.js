@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 // A directory may import only from the layers below its own.
@@ -34,9 +34,21 @@ module.exports = defineConfig([
     expoConfig,
     {
         rules: {
+            curly: ['error', 'multi-line'],
             eqeqeq: 'error',
             'no-nested-ternary': 'error',
             'prefer-const': 'error',
+            'import/order': [
+                'error',
+                {
+                    groups: [['builtin', 'external'], 'parent'],
+                    // Sorts "./" after "../" in the same block.
+                    pathGroups: [{ pattern: './**', group: 'parent', position: 'after' }],
+                    distinctGroup: false,
+                    'newlines-between': 'always',
+                    alphabetize: { order: 'asc', caseInsensitive: true },
+                },
+            ],
             // These four parse every imported package, and the bundler reports the same errors.
             'import/default': 'off',
             'import/namespace': 'off',
@@ -77,6 +89,8 @@ module.exports = defineConfig([
         languageOptions: { ecmaVersion: 'latest', globals: globals.node },
     },
     { files: JEST_FILES, languageOptions: { globals: globals.jest } },
+    // The native mocks must be registered before the helpers import Expo modules.
+    { files: ['test/native/entryPoint.test.jsx'], rules: { 'import/order': 'off' } },
     // Playwright requires a destructuring pattern even for a fixture with no dependency.
     { files: ['test/**'], rules: { 'no-empty-pattern': 'off' } },
 ]);

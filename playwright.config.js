@@ -1,5 +1,5 @@
-const { execSync } = require('node:child_process');
 const { defineConfig } = require('@playwright/test');
+const { execSync } = require('node:child_process');
 
 const executablePath =
     process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();

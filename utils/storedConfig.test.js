@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
+import VERSION_1_VALUE from '../test/fixtures/storedConfigVersion1.json';
 import { ENERGY, GREENHOUSE } from '../test/helpers/configFixtures';
 import { createDefaultConfig } from './configSchema';
 import { parseStoredConfig, serializeStoredConfig } from './storedConfig';
-import VERSION_1_VALUE from '../test/fixtures/storedConfigVersion1.json';
 
 const parseValue = (value) => parseStoredConfig(JSON.stringify({ schemaVersion: 1, ...value }));
 

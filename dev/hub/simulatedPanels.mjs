@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-
 import { io } from 'socket.io-client';
 
 const SAMPLE_PANELS = JSON.parse(

@@ -10,5 +10,6 @@ for (const signal of ['SIGINT', 'SIGTERM']) {
 }
 
 const hub = await hubStarted;
-if (hub)
+if (hub) {
     console.log(`Hub: ${hub.url} (its login is in dev/testLogins.json; its mail is printed here)`);
+}

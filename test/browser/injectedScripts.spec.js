@@ -1,5 +1,6 @@
 import { expect, test as baseTest } from '@playwright/test';
 
+import { TEMPLATES } from '../../constants/templates';
 import { startHttpServer } from '../../dev/startHttpServer';
 import {
     BLUR_SCRIPT,
@@ -8,7 +9,6 @@ import {
     buildPageScript,
     parsePageMessage,
 } from '../../features/kiosk/utils/injectedScripts';
-import { TEMPLATES } from '../../constants/templates';
 
 const NONCE = 'test-nonce';
 const RESPONSES_BY_PATH = {

@@ -55,8 +55,9 @@ export function mockHomeServerNetwork() {
     globalThis.WebSocket = createWebSocketClass(homeServer);
     globalThis.fetch = async (url, { signal, ...request }) => {
         const failure = isServerUrl(url) ? homeServer.getFailure() : 'closed';
-        if (failure === 'slow')
+        if (failure === 'slow') {
             await new Promise((resolve) => signal.addEventListener('abort', resolve));
+        }
         if (failure === 'slow' || failure === 'closed') throw new TypeError('fetch failed');
         const { status, text } = homeServer.handleRequest({ url, ...request });
         return { status, url, text: async () => text };

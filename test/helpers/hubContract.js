@@ -16,8 +16,9 @@ function findOperation(method, pathname) {
     for (const [path, pathItem] of Object.entries(openApi.paths)) {
         const match = new RegExp(`^${path.replace(/{(\w+)}/g, '(?<$1>[^/]+)')}$`).exec(pathname);
         const operation = pathItem[method.toLowerCase()];
-        if (match && operation)
+        if (match && operation) {
             return { name: `${method} ${path}`, operation, params: match.groups };
+        }
     }
     throw new Error(`${method} ${pathname} is not in openapi.json.`);
 }

@@ -21,8 +21,9 @@ export default function useDashboardActions({ id, name }, status) {
         }
     }
 
-    if (status.isLocked)
+    if (status.isLocked) {
         return [{ label: 'Unlock with Pro', icon: 'unlock', onPress: openUpgrade }];
+    }
     return [
         status.needsSignIn && { label: 'Sign in', icon: 'log-in', onPress: () => openSignIn(id) },
         status.needsBasicLogin && { label: 'Enter login', icon: 'key', onPress: openEditor },

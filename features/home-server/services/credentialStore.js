@@ -93,8 +93,9 @@ export function createCredentialStore({ appLifecycle, configStore, debugLog, key
                 loadUsedCredentials();
             }),
             appLifecycle.onChange((isForeground) => {
-                if (isForeground)
+                if (isForeground) {
                     refreshers.forEach((refresher) => refresher.refreshInBackground());
+                }
             }),
             network.onChange((isConnected) => {
                 if (isConnected) refreshers.forEach((refresher) => refresher.retryFailedRefresh());

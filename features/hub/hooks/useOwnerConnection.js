@@ -33,7 +33,8 @@ export default function useOwnerConnection() {
     // A paired device hangs on a wall, so the session ends when its Kiosk shows again.
     const shouldSignOut = Boolean(token) && isPaired && pathname === '/';
     useEffect(() => {
-        if (shouldSignOut)
+        if (shouldSignOut) {
             hubActions.signOut().catch((error) => services.debugLog.logError(LOG_SOURCE, error));
+        }
     }, [shouldSignOut, hubActions, services]);
 }

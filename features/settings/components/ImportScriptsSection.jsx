@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MONOSPACE_FONT } from '../../../components/monospaceFont';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
+import { MONOSPACE_FONT } from '../../../components/monospaceFont';
 import Note from '../../../components/Note';
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';

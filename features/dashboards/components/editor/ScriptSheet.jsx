@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MONOSPACE_FONT } from '../../../../components/monospaceFont';
 import AppText from '../../../../components/AppText';
 import Button from '../../../../components/Button';
 import FormTextField from '../../../../components/FormTextField';
+import { MONOSPACE_FONT } from '../../../../components/monospaceFont';
 import { MAX_SCRIPT_BYTES } from '../../../../constants/limits';
 import { colors, spacing, typography } from '../../../../constants/theme';
 import { getByteLength } from '../../../../utils/byteLength';

@@ -14,8 +14,9 @@ async function fetchBackup(ownerApi, { panelId, backupId }) {
     // The hub keeps fewer backups of a panel than fit on one page.
     const page = isPanelIdValid ? await ownerApi.listBackups({ panelId }) : null;
     const backup = page?.items.find(({ id }) => String(id) === backupId);
-    if (!backup)
+    if (!backup) {
         throw new HubError({ code: 'not_found', message: `Unknown backupId ${backupId}.` });
+    }
     return { ...backup, fileText: await ownerApi.getBackupText(backup.id) };
 }
 

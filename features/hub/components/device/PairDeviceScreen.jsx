@@ -10,8 +10,8 @@ import useHubState from '../../hooks/useHubState';
 import { codeSchema, nameSchema } from '../../utils/hubFieldSchemas';
 import CodeField from '../CodeField';
 import FormActions from '../FormActions';
-import StepScreen from '../StepScreen';
 import ReturnToHub from '../ReturnToHub';
+import StepScreen from '../StepScreen';
 import BackupSwitchRow from './BackupSwitchRow';
 
 const signedInSchema = z.object({ name: nameSchema, isBackupEnabled: z.boolean() });
