@@ -32,6 +32,11 @@ export async function startHubProxy(hubUrl) {
         const hubRequest = sendRequest(
             { hostname, port, path, method, headers, agent: false },
             (hubResponse) => {
+                // `pipeline` throws when an outage has already destroyed its destination.
+                if (response.destroyed) {
+                    hubResponse.resume();
+                    return;
+                }
                 response.writeHead(hubResponse.statusCode, hubResponse.headers);
                 pipeline(hubResponse, response, ignoreError);
             },
