@@ -1,3 +1,5 @@
+export const MINUTE_MS = 60_000;
+
 function terminateRenderers({ webViews }) {
     for (const view of webViews.getViews()) view.terminateRenderer();
 }
@@ -8,11 +10,13 @@ function terminateRenderers({ webViews }) {
  */
 export const FAULTS = {
     serverOutage: {
+        maxDurationMs: 5 * MINUTE_MS,
         recoveryLimitMs: 30_000,
         respond: () => ({ statusCode: 502 }),
         start: terminateRenderers,
     },
     networkOutage: {
+        maxDurationMs: 10 * MINUTE_MS,
         recoveryLimitMs: 30_000,
         respond: () => ({ failure: 'unreachable' }),
         start({ homeServer, network }) {
@@ -22,6 +26,7 @@ export const FAULTS = {
         },
     },
     homeServerOutage: {
+        maxDurationMs: 60 * MINUTE_MS,
         recoveryLimitMs: 30_000,
         start({ homeServer }) {
             homeServer.setFailure('closed');
@@ -29,19 +34,21 @@ export const FAULTS = {
         },
     },
     hungLoad: {
+        maxDurationMs: 5 * MINUTE_MS,
         recoveryLimitMs: 60_000,
         respond: () => ({ failure: 'unresponsive' }),
         start: terminateRenderers,
     },
-    crash: { recoveryLimitMs: 30_000, isInstant: true, start: terminateRenderers },
+    crash: { recoveryLimitMs: 30_000, maxDurationMs: 0, start: terminateRenderers },
     freeze: {
         recoveryLimitMs: 30_000,
-        isInstant: true,
+        maxDurationMs: 0,
         start({ getVisibleView }) {
             getVisibleView().isFrozen = true;
         },
     },
     crashLoop: {
+        maxDurationMs: 20 * MINUTE_MS,
         recoveryLimitMs: 300_000,
         respond: (url, { webViews }) => ({
             runPageScripts: () => setTimeout(() => webViews.getView(url)?.terminateRenderer(), 10),

@@ -8,13 +8,12 @@ import { buildHomeDashboard } from '../helpers/homeServerFixtures';
 import { mockHomeServer } from '../helpers/homeServerMock';
 import { getOverlayOpacity, getVisibleDashboardUrl } from '../helpers/kioskDriver';
 import { createTestServices, renderApp } from '../helpers/renderApp';
-import { FAULTS } from './faults';
+import { FAULTS, MINUTE_MS } from './faults';
 
 export const DAY_COUNT = 30;
 // Daylight saving time starts on 28 March in the tests' time zone.
 const START_DATE = new Date('2027-03-10T07:00');
 const RENEWAL_DAY_INDEX = 12;
-const MINUTE_MS = 60_000;
 const RECOVERY_STEP_MS = 250;
 const MAX_RECOVERY_MS = 10 * MINUTE_MS;
 
@@ -63,12 +62,12 @@ export async function startPanel() {
     return { ...app, homeServer, getVisibleView };
 }
 
-async function runFault(panel, name, durationMs) {
+async function runFault(panel, name, durationPercent) {
     const { getVisibleView, homeServer, network, webViews } = panel;
-    const { isInstant, respond, start } = FAULTS[name];
+    const { maxDurationMs, respond, start } = FAULTS[name];
     if (respond) webViews.setResponder((url) => respond(url, panel));
     await act(() => start(panel));
-    if (!isInstant) await advanceBy(durationMs, 2000);
+    await advanceBy((maxDurationMs * durationPercent) / 100, 2000);
 
     webViews.setResponder(homeServer.respondToPage);
     homeServer.setFailure(null);
@@ -108,7 +107,7 @@ export async function runSimulation(panel) {
     const faultTimings = await fc.sample(
         fc.record({
             delayMs: fc.integer({ min: 0, max: 720 * MINUTE_MS }),
-            durationMs: fc.integer({ min: MINUTE_MS, max: 45 * MINUTE_MS }),
+            durationPercent: fc.integer({ min: 20, max: 100 }),
         }),
         { seed: 30, numRuns: DAY_COUNT, unbiased: true },
     );
@@ -116,22 +115,27 @@ export async function runSimulation(panel) {
     const initialResources = await countResources(panel);
     const recoveries = [];
     const nightOpacities = [];
-    for (const [dayIndex, { delayMs, durationMs }] of faultTimings.entries()) {
+    let spuriousRemountCount = 0;
+    for (const [dayIndex, { delayMs, durationPercent }] of faultTimings.entries()) {
         const today = addDays(START_DATE, dayIndex);
         const tomorrow = addDays(today, 1);
-        await advanceBy(delayMs, 2 * MINUTE_MS);
         if (dayIndex === RENEWAL_DAY_INDEX) {
             await act(() => panel.billing.setPro(true, addDays(today, 30).getTime()));
         }
+        await advanceBy(delayMs, 2 * MINUTE_MS);
         recoveries.push(
-            await runFault(panel, faultNames[dayIndex % faultNames.length], durationMs),
+            await runFault(panel, faultNames[dayIndex % faultNames.length], durationPercent),
         );
+        const recoveredViews = panel.webViews.getViews();
         nightOpacities.push([
             await readOpacityAt(today, '21:59'),
             await readOpacityAt(today, '22:00'),
             await readOpacityAt(tomorrow, '05:59'),
             await readOpacityAt(tomorrow, '06:00'),
         ]);
+        spuriousRemountCount += panel.webViews
+            .getViews()
+            .filter((view) => !recoveredViews.includes(view)).length;
     }
 
     return {
@@ -139,6 +143,7 @@ export async function runSimulation(panel) {
         finalResources: await countResources(panel),
         recoveries,
         nightOpacities,
+        spuriousRemountCount,
         refreshCount: panel.homeServer.countRequests('/auth/token'),
         failedLoginCount: panel.homeServer.getFailedLoginCount(),
     };

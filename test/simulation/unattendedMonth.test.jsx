@@ -25,6 +25,10 @@ test('Home Assistant reconnects within 5 minutes of each fault', () => {
     expect(result.recoveries.filter((recovery) => recovery.signInRecoveryMs > 300_000)).toEqual([]);
 });
 
+test('no web view is remounted without a fault', () => {
+    expect(result.spuriousRemountCount).toBe(0);
+});
+
 test('tokens are refreshed all month without one failed login', () => {
     expect(result.refreshCount).toBeGreaterThan(DAY_COUNT * TOKEN_LIFETIMES_PER_DAY);
     expect(result.failedLoginCount).toBe(0);

@@ -14,7 +14,7 @@ function usePageTimers(dashboard, status, dispatch) {
     const isPending = status.phase === 'loading' || status.phase === 'reloading';
 
     useTimeout(
-        () => dispatch({ type: 'failureDetected', code: 'timeout' }),
+        () => dispatch({ type: 'loadTimeoutElapsed' }),
         isShowing && isPending ? LOAD_TIMEOUT_MS : null,
         status.viewKey,
     );

@@ -70,6 +70,9 @@ function reduceViewEvent(status, event) {
     switch (event.type) {
         case 'failureDetected':
             return failPage(status, { code: event.code });
+        case 'loadTimeoutElapsed':
+            // The timer can fire between a completed load and the render that cancels it.
+            return status.phase === 'loaded' ? status : failPage(status, { code: 'timeout' });
         case 'httpErrorReceived':
             return event.statusCode >= 500
                 ? failPage(status, { code: 'httpError', statusCode: event.statusCode })

@@ -5,6 +5,7 @@ import { getRetryDelay, INITIAL_PAGE_STATUS, reducePageStatus } from './pageStat
 const HTML_READY = { type: 'documentReady', isHtml: true };
 const LOAD_EVENT = { type: 'loadEventReceived' };
 const LOAD_SETTLED = { type: 'loadSettled' };
+const LOAD_TIMEOUT = { type: 'loadTimeoutElapsed' };
 const RETRY = { type: 'retryRequested' };
 
 const createFailure = (code) => ({ type: 'failureDetected', code });
@@ -26,10 +27,14 @@ test('a document that runs no script is loaded once its load event has settled',
 });
 
 test('a document that arrives after the load timeout clears the error', () => {
-    expect(applyEvents(createFailure('timeout'), HTML_READY)).toMatchObject({
+    expect(applyEvents(LOAD_TIMEOUT, HTML_READY)).toMatchObject({
         phase: 'loaded',
         error: null,
     });
+});
+
+test('a load timeout that fires after the load is ignored', () => {
+    expect(applyEvents(HTML_READY, LOAD_TIMEOUT).phase).toBe('loaded');
 });
 
 test('a retry keeps the error until the page has loaded', () => {
@@ -59,7 +64,8 @@ test('after any events a failed page has a retry due within 4 minutes', async ()
         LOAD_SETTLED,
         RETRY,
         { type: 'reloadRequested' },
-        ...['crashed', 'frozen', 'timeout', 'unreachable'].map(createFailure),
+        ...['crashed', 'frozen', 'unreachable'].map(createFailure),
+        LOAD_TIMEOUT,
         ...[404, 502].map(createHttpError),
     );
     await fc.assert(
