@@ -31,7 +31,8 @@ function createFakeView(getResponse) {
 
     function commitDocument(url, { statusCode = 200, contentType = 'text/html', runPageScripts }) {
         if (statusCode >= 400) emitEvent('onHttpError', { url, statusCode });
-        const onMessage = (data) => emitEvent('onMessage', { url, data });
+        const senderUrl = Platform.OS === 'android' ? new URL(url).origin : url;
+        const onMessage = (data) => emitEvent('onMessage', { url: senderUrl, data });
         view.document = createFakeDocument({ url, contentType, onMessage });
         view.document.runScript(view.props.injectedJavaScriptBeforeContentLoaded);
         runPageScripts?.(view.document.window);

@@ -91,7 +91,8 @@ export default function DashboardWebView({ dashboard, pageScript, phase, isVisib
         if (message.type === 'documentReady') {
             setDocumentInfo(message);
             dispatch({ type: 'documentReady', isHtml: message.isHtml });
-            authBridge.handleDocumentReady(nativeEvent.url);
+            // On Android `nativeEvent.url` has no path.
+            authBridge.handleDocumentReady(message.url);
         } else if (message.type === 'textTyped') {
             kioskStore.dispatchDisplayEvent('textTyped');
         } else if (message.type === 'scriptError') {

@@ -10,6 +10,7 @@ const MAX_SCRIPT_ERRORS_PER_DOCUMENT = 10;
 const pageMessageSchema = z.object({
     nonce: z.string(),
     type: z.enum(['documentReady', 'textTyped', 'heartbeat', 'scriptError']),
+    url: z.string().default(''),
     isHtml: z.boolean().default(false),
     isTransparent: z.boolean().default(false),
     errorText: z.string().max(1000).default(''),
@@ -41,6 +42,7 @@ export function buildMonitorScript(nonce) {
             !element || getComputedStyle(element).backgroundColor === 'rgba(0, 0, 0, 0)';
         const reportDocument = () => postToApp({
             type: 'documentReady',
+            url: location.origin + location.pathname,
             isHtml: /html/.test(document.contentType),
             isTransparent: [document.documentElement, document.body].every(hasNoBackground),
         });
