@@ -98,8 +98,8 @@ function buildLongestValue(field, prefix, character) {
     return value;
 }
 
-test('export followed by import is the identity', async () => {
-    await fc.assert(
+test('export followed by import is the identity', () => {
+    fc.assert(
         fc.property(storedConfig, (config) => {
             expect(parseExportFile(serializeExportFile(config))).toEqual({
                 config,

@@ -67,13 +67,13 @@ test.each([
     });
 });
 
-test('any text gives an error, or a URL that parses to itself', async () => {
+test('any text gives an error, or a URL that parses to itself', () => {
     const urlTexts = fc.oneof(
         fc.string({ unit: 'grapheme' }),
         fc.string().map((text) => `nas${text}`),
         fc.webUrl({ withQueryParameters: true, withFragments: true }),
     );
-    await fc.assert(
+    fc.assert(
         fc.property(urlTexts, (urlText) => {
             const { url, error } = parseHttpUrl(urlText);
             if (!error) expect(parseHttpUrl(url)).toEqual({ url, basicAuth: null });

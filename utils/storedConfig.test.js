@@ -42,9 +42,9 @@ test('an empty night window takes the default times', () => {
     expect(config.settings).toMatchObject({ nightStart: '22:00', nightEnd: '06:00' });
 });
 
-test('any value in any setting leaves the dashboards readable', async () => {
+test('any value in any setting leaves the dashboards readable', () => {
     const settingNames = fc.constantFrom(...Object.keys(createDefaultConfig().settings));
-    await fc.assert(
+    fc.assert(
         fc.property(settingNames, fc.jsonValue(), (name, value) => {
             const { config } = parseValue({
                 dashboards: [ENERGY],

@@ -191,7 +191,7 @@ test('after random touches, faces and delays the overlay never stays in a fade',
     );
 
     await fc.assert(
-        fc.property(fc.array(actions), async (sequence) => {
+        fc.asyncProperty(fc.array(actions), async (sequence) => {
             for (const runAction of sequence) await runAction();
             await advanceTime(22_000, 1000);
             expect([0, 0.8]).toContain(getOverlayOpacity());

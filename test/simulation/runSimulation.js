@@ -104,7 +104,7 @@ async function readOpacityAt(date, timeText) {
 /** Runs a cycling panel with one seeded fault a day, and returns what was observed. */
 export async function runSimulation(panel) {
     const faultNames = Object.keys(FAULTS);
-    const faultTimings = await fc.sample(
+    const faultTimings = fc.sample(
         fc.record({
             delayMs: fc.integer({ min: 0, max: 720 * MINUTE_MS }),
             durationPercent: fc.integer({ min: 20, max: 100 }),

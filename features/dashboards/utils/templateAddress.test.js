@@ -64,9 +64,9 @@ test('refuses an address that the additions take past the length limit', () => {
     expect(parseTemplateAddress(addressText, 'graphs').error).toMatch(/too long/);
 });
 
-test('completing an address is idempotent', async () => {
+test('completing an address is idempotent', () => {
     const urls = fc.webUrl({ withQueryParameters: true, withFragments: true });
-    await fc.assert(
+    fc.assert(
         fc.property(urls, fc.constantFrom(...TEMPLATE_IDS), (addressText, templateId) => {
             const { url } = parseTemplateAddress(addressText, templateId);
             fc.pre(url !== undefined);

@@ -6,7 +6,7 @@ import { getCredentialRef, getLinkedServerUrl, linkDashboards } from './credenti
 const SERVER_URL = 'http://ha.local:8123';
 const credentialRef = getCredentialRef(SERVER_URL);
 
-test('every origin has a valid credentialRef', async () => {
+test('every origin has a valid credentialRef', () => {
     const property = fc.property(
         fc.webUrl({ authoritySettings: { withIPv6: true, withPort: true } }),
         (url) => {
@@ -15,7 +15,7 @@ test('every origin has a valid credentialRef', async () => {
             expect(dashboardSchema.shape.credentialRef.parse(originRef)).toBe(originRef);
         },
     );
-    await fc.assert(property, { seed: 1 });
+    fc.assert(property, { seed: 1 });
 });
 
 test.each([

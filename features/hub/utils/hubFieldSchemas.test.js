@@ -20,13 +20,13 @@ describe('hubUrlSchema', () => {
         expect(hubUrlSchema.safeParse(text).error.issues[0].message).toMatch(expectedMessage);
     });
 
-    test('is idempotent', async () => {
+    test('is idempotent', () => {
         const assertIdempotence = (url) => {
             const { data: hubUrl } = hubUrlSchema.safeParse(url);
             fc.pre(hubUrl !== undefined);
             expect(hubUrlSchema.parse(hubUrl)).toBe(hubUrl);
         };
-        await fc.assert(fc.property(fc.webUrl({ withQueryParameters: true }), assertIdempotence), {
+        fc.assert(fc.property(fc.webUrl({ withQueryParameters: true }), assertIdempotence), {
             seed: 1,
         });
     });

@@ -28,29 +28,29 @@ function assertForReachableStates(assertState) {
     const reachableStates = fc
         .array(fc.constantFrom(...EVENT_TYPES), { maxLength: 40, size: 'max' })
         .map((eventTypes) => applyEvents(INITIAL_DISPLAY_STATE, ...eventTypes));
-    return fc.assert(fc.property(reachableStates, assertState), { seed: 3, numRuns: 500 });
+    fc.assert(fc.property(reachableStates, assertState), { seed: 3, numRuns: 500 });
 }
 
-test('fadeCompleted ends every fade', async () => {
-    await assertForReachableStates((state) => {
+test('fadeCompleted ends every fade', () => {
+    assertForReachableStates((state) => {
         expect(['awake', 'dimmed']).toContain(applyEvents(state, 'fadeCompleted').phase);
     });
 });
 
-test('a touch wakes the display from every state', async () => {
-    await assertForReachableStates((state) => {
+test('a touch wakes the display from every state', () => {
+    assertForReachableStates((state) => {
         expect(applyEvents(state, 'touchStarted', 'fadeCompleted').phase).toBe('awake');
     });
 });
 
-test('the touch after a completed touch always reaches the page', async () => {
-    await assertForReachableStates((state) => {
+test('the touch after a completed touch always reaches the page', () => {
+    assertForReachableStates((state) => {
         expect(isBlockingTouches(applyEvents(state, 'touchStarted', 'touchEnded'))).toBe(false);
     });
 });
 
-test('a touch that starts on a dim display stays blocked after the wake fade', async () => {
-    await assertForReachableStates((state) => {
+test('a touch that starts on a dim display stays blocked after the wake fade', () => {
+    assertForReachableStates((state) => {
         fc.pre(isDimPhase(state.phase));
         expect(isBlockingTouches(applyEvents(state, 'touchStarted', 'fadeCompleted'))).toBe(true);
     });

@@ -57,7 +57,7 @@ test('a page that needs a sign-in is not retried', () => {
     expect(getRetryDelay(status)).toBeNull();
 });
 
-test('after any events a failed page has a retry due within 4 minutes', async () => {
+test('after any events a failed page has a retry due within 4 minutes', () => {
     const events = fc.constantFrom(
         HTML_READY,
         LOAD_EVENT,
@@ -68,7 +68,7 @@ test('after any events a failed page has a retry due within 4 minutes', async ()
         LOAD_TIMEOUT,
         ...[404, 502].map(createHttpError),
     );
-    await fc.assert(
+    fc.assert(
         fc.property(fc.array(events, { maxLength: 200, size: 'max' }), (sequence) => {
             const status = applyEvents(...sequence);
             fc.pre(status.phase === 'failed');

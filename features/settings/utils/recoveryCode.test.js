@@ -8,9 +8,9 @@ test('formats bytes as three groups of four characters', () => {
     );
 });
 
-test('normalization changes no character of a generated code', async () => {
+test('normalization changes no character of a generated code', () => {
     const length = { minLength: RECOVERY_CODE_LENGTH, maxLength: RECOVERY_CODE_LENGTH };
-    await fc.assert(
+    fc.assert(
         fc.property(fc.uint8Array(length).map(formatRecoveryCode), (code) => {
             expect(normalizeRecoveryCode(code)).toBe(code.replaceAll('-', ''));
         }),

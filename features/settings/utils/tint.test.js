@@ -30,7 +30,7 @@ test.each([
     expect(tintTextSchema.safeParse(colorText).error.issues[0].message).toMatch(expectedMessage);
 });
 
-test('every accepted text yields a valid overlayColor', async () => {
+test('every accepted text yields a valid overlayColor', () => {
     const textArbitrary = fc.oneof(
         fc.string(),
         fc.stringMatching(/^#?[\da-fA-F]{3,8}$/),
@@ -41,7 +41,7 @@ test('every accepted text yields a valid overlayColor', async () => {
         fc.pre(success);
         expect(settingsSchema.safeParse({ overlayColor }).success).toBe(true);
     });
-    await fc.assert(property, { seed: 20270109, numRuns: 500 });
+    fc.assert(property, { seed: 20270109, numRuns: 500 });
 });
 
 test('finds a preset regardless of letter case', () => {

@@ -61,7 +61,7 @@ async function renderForSubscriber(config) {
 beforeEach(() => jest.useFakeTimers());
 
 test('a renewal restores the effective config exactly, regardless of what follows the lapse', async () => {
-    const property = fc.property(
+    const property = fc.asyncProperty(
         configArbitrary,
         eventNamesArbitrary,
         async (config, eventNames) => {
