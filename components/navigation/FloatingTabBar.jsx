@@ -3,25 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { applyAlpha, colors, radii, shadows, sizes, spacing } from '../../constants/theme';
-import Icon from '../Icon';
 import IconButton from '../IconButton';
-import Touchable from '../Touchable';
+import NavigationTab from './NavigationTab';
 
 const SCRIM_COLORS = [0, 0.85, 1].map((alpha) => applyAlpha(colors.background, alpha));
 
-function renderTab({ label, icon, isSelected, onPress }) {
-    return (
-        <Touchable
-            key={label}
-            role="tab"
-            label={label}
-            aria-selected={isSelected}
-            onPress={onPress}
-            style={[styles.tab, isSelected && styles.selectedTab]}
-        >
-            <Icon name={icon} size={22} color={isSelected ? colors.accentText : undefined} />
-        </Touchable>
-    );
+function renderTab(tab) {
+    return <NavigationTab key={tab.label} {...tab} style={styles.tab} />;
 }
 
 export default function FloatingTabBar({ tabs, onShowPanel }) {
@@ -75,6 +63,5 @@ const styles = StyleSheet.create({
         height: 48,
         borderRadius: radii.pill,
     },
-    selectedTab: { backgroundColor: colors.accentFill },
     panelButton: { boxShadow: shadows.glow },
 });

@@ -5,9 +5,8 @@ import { colors, radii, spacing } from '../../constants/theme';
 import useLayoutMetrics from '../../hooks/useLayoutMetrics';
 import AppText from '../AppText';
 import BrandMark from '../BrandMark';
-import Icon from '../Icon';
 import IconButton from '../IconButton';
-import Touchable from '../Touchable';
+import NavigationTab from './NavigationTab';
 
 /** A phone in landscape gets icons only, because labels do not fit its height. */
 export default function SideRail({ tabs, onShowPanel }) {
@@ -24,26 +23,14 @@ export default function SideRail({ tabs, onShowPanel }) {
         <View style={[styles.rail, insetStyle]}>
             {isTablet && <BrandMark />}
             <View role="tablist" style={styles.tabs}>
-                {tabs.map(({ label, icon, isSelected, onPress }) => {
-                    const color = isSelected ? colors.accentText : colors.secondaryText;
-                    return (
-                        <Touchable
-                            key={label}
-                            role="tab"
-                            label={label}
-                            aria-selected={isSelected}
-                            onPress={onPress}
-                            style={[styles.item, styles.tab, isSelected && styles.selectedTab]}
-                        >
-                            <Icon name={icon} size={22} color={color} />
-                            {isTablet && (
-                                <AppText variant="caption" color={color}>
-                                    {label}
-                                </AppText>
-                            )}
-                        </Touchable>
-                    );
-                })}
+                {tabs.map((tab) => (
+                    <NavigationTab
+                        key={tab.label}
+                        {...tab}
+                        hasCaption={isTablet}
+                        style={[styles.item, styles.tab]}
+                    />
+                ))}
             </View>
             <View style={styles.item}>
                 <IconButton
@@ -75,5 +62,4 @@ const styles = StyleSheet.create({
     tabs: { flex: 1, alignSelf: 'stretch', gap: spacing.sm },
     item: { alignItems: 'center', gap: 6 },
     tab: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md, borderRadius: radii.tile },
-    selectedTab: { backgroundColor: colors.accentFill },
 });
